@@ -1,0 +1,109 @@
+import type { DayNumber } from '@/lib/format/dates';
+import type { WallTime } from './calendar';
+import type { History, LivedWindow } from './history';
+import { matchFor, type MatchKind } from './matching';
+import { Pool, weightOf } from './pool';
+import { coversSpan } from './slots';
+import { isAsleep, WINDOWS, windowSpan, type DatedWindow, type WindowName } from './windows';
+
+export const SPIKE_RISKS = ['low', 'medium', 'high'] as const;
+export type SpikeRisk = (typeof SPIKE_RISKS)[number];
+
+/** What some past days say of a window. */
+export interface Estimate {
+  p25: number;
+  p75: number;
+  tirEstimate: number;
+  basisDays: number;
+  spikeDays: number;
+  lowDays: number;
+}
+
+export interface WindowForecast extends Estimate, DatedWindow {
+  spikeRisk: SpikeRisk;
+  dayType: MatchKind;
+  actualTir: number | null;
+  /** These figures were first worked out after the window had ended, though from earlier days alone. */
+  afterwards: boolean;
+}
+
+export function spikeRiskOf(spikeDays: number, basisDays: number): SpikeRisk {
+  if (spikeDays * 5 < basisDays) return 'low';
+  return spikeDays * 2 <= basisDays ? 'medium' : 'high';
+}
+
+export function hasLowsMarker({ lowDays, basisDays }: Estimate): boolean {
+  return lowDays * 5 >= basisDays;
+}
+
+export function isEarlyEstimate({ basisDays }: Estimate): boolean {
+  return basisDays < 4;
+}
+
+/** This window on each of the days that has any slot in it. */
+export function basisOf(history: History, days: readonly DayNumber[], window: WindowName): LivedWindow[] {
+  return days.map((day) => history.windowsOn(day)[window]).filter(({ tally }) => tally.count > 0);
+}
+
+export function estimateFrom(basis: readonly LivedWindow[], weigh: (day: DayNumber) => number): Estimate {
+  const pool = new Pool();
+  let inRange = 0;
+  let spikeDays = 0;
+  let lowDays = 0;
+  for (const { date, slots, tally } of basis) {
+    const weight = weigh(date);
+    pool.addSlots(slots, weight);
+    inRange += weight * tally.inRange;
+    if (tally.spiked) spikeDays++;
+    if (tally.lows > 0) lowDays++;
+  }
+  const [p25, p75] = pool.percentiles(0.25, 0.75);
+  return { p25, p75, tirEstimate: inRange / pool.total, basisDays: basis.length, spikeDays, lowDays };
+}
+
+/** A window's time in range, if enough of it is covered to speak for the whole. */
+export function coveredTir({ span, tally }: LivedWindow): number | null {
+  return coversSpan(tally.count, span) ? tally.inRange / tally.count : null;
+}
+
+export function actualTirOf(lived: LivedWindow, now: WallTime): number | null {
+  return now >= lived.span.end ? coveredTir(lived) : null;
+}
+
+/** The date's windows that have a forecast, in order. Only days before the date shape it. */
+export function forecastFor(history: History, date: DayNumber, now: WallTime): WindowForecast[] {
+  const match = matchFor(history, date);
+  if (!match) return [];
+  return WINDOWS.flatMap((window): WindowForecast[] => {
+    const span = windowSpan(date, window, history.rules);
+    const basis = basisOf(history, match.days, window);
+    if (isAsleep(span) || basis.length === 0) return [];
+    const estimate = estimateFrom(basis, (day) => weightOf(day, date));
+    return [
+      {
+        date,
+        window,
+        ...estimate,
+        spikeRisk: spikeRiskOf(estimate.spikeDays, estimate.basisDays),
+        dayType: match.kind,
+        actualTir: actualTirOf(history.windowsOn(date)[window], now),
+        afterwards: now >= span.end,
+      },
+    ];
+  });
+}
+
+export function findForecast(
+  forecasts: readonly WindowForecast[],
+  { date, window }: DatedWindow,
+): WindowForecast | null {
+  return forecasts.find((forecast) => forecast.date === date && forecast.window === window) ?? null;
+}
+
+/** A forecast that was there in time stays so, unless a recomputation changes what it said. */
+export function keepProvenance(fresh: WindowForecast, stored: readonly WindowForecast[]): WindowForecast {
+  const old = findForecast(stored, fresh);
+  const said = ['p25', 'p75', 'tirEstimate', 'spikeRisk'] as const;
+  const stands = old && !old.afterwards && said.every((figure) => old[figure] === fresh[figure]);
+  return stands ? { ...fresh, afterwards: false } : fresh;
+}

@@ -1,0 +1,90 @@
+import type { DayNumber } from '@/lib/format/dates';
+import { roundHalfUp } from '@/lib/format/numbers';
+import { datesFrom, dayTypeOf, type DayType } from './calendar';
+import { MIN_SLOTS_IN_AN_HOUR, type History } from './history';
+import { greatest } from './statistics';
+import { levelOf, type Level, type Tally, type TargetRange } from './tally';
+
+export const HEATMAP_SPANS = [7, 14, 30] as const;
+export type HeatmapSpan = (typeof HEATMAP_SPANS)[number];
+
+export interface HeatCell {
+  /** Both null for a grey cell. */
+  mean: number | null;
+  level: Level | null;
+  /** Slots with a reading of their own. */
+  readings: number;
+  lowest: number;
+  highest: number;
+  hasLow: boolean;
+}
+
+export interface HeatRow {
+  date: DayNumber;
+  dayType: DayType;
+  cells: HeatCell[];
+}
+
+/** Two hours, starting at `hour`, over all the days shown. */
+export interface HeatBlock {
+  hour: number;
+  slots: number;
+  tir: number;
+  /** What the time out of range mostly was; null when there was none. */
+  cause: 'highs' | 'lows' | 'both' | null;
+}
+
+export interface Heatmap {
+  /** Oldest first. */
+  rows: HeatRow[];
+  /** The same block when all are equal. */
+  hardest: HeatBlock | null;
+  best: HeatBlock | null;
+}
+
+const MIN_SLOTS_IN_A_BLOCK = 24;
+
+function cellOf(hour: Tally, range: TargetRange): HeatCell {
+  const mean = hour.count >= MIN_SLOTS_IN_AN_HOUR ? roundHalfUp(hour.sum / hour.count) : null;
+  return {
+    mean,
+    level: mean === null ? null : levelOf(mean, range),
+    readings: hour.measured,
+    lowest: hour.min,
+    highest: hour.max,
+    hasLow: hour.lows > 0,
+  };
+}
+
+function blockAt(hour: number, hoursByDay: readonly Tally[][]): HeatBlock {
+  let slots = 0;
+  let below = 0;
+  let above = 0;
+  for (const hours of hoursByDay) {
+    const first = hours[hour];
+    const second = hours[(hour + 1) % 24];
+    slots += first.count + second.count;
+    below += first.below + second.below;
+    above += first.above + second.above;
+  }
+  const tie = above === 0 ? null : 'both';
+  const cause = above === below ? tie : above > below ? 'highs' : 'lows';
+  return { hour, slots, tir: (slots - below - above) / slots, cause };
+}
+
+export function heatmapOf(history: History, today: DayNumber, days: HeatmapSpan): Heatmap {
+  const dates = datesFrom(today - days + 1, today);
+  const hoursByDay = dates.map(history.hoursOn);
+  const blocks = Array.from({ length: 24 }, (_, hour) => blockAt(hour, hoursByDay));
+  const fullest = Math.max(...blocks.map(({ slots }) => slots));
+  const competing = blocks.filter(({ slots }) => slots >= MIN_SLOTS_IN_A_BLOCK && slots * 2 >= fullest);
+  return {
+    rows: dates.map((date, row) => ({
+      date,
+      dayType: dayTypeOf(date),
+      cells: hoursByDay[row].map((hour) => cellOf(hour, history.rules)),
+    })),
+    hardest: greatest(competing, ({ tir }) => -tir) ?? null,
+    best: greatest(competing, ({ tir }) => tir) ?? null,
+  };
+}

@@ -1,0 +1,101 @@
+import { WEEKDAY_NAMES, type DayNumber } from '@/lib/format/dates';
+import { plural } from '@/lib/format/numbers';
+import { listOf } from '@/lib/format/words';
+import { dayTypeOf, weekdayOf } from '@/lib/glucose/calendar';
+import { coveredTir } from '@/lib/glucose/forecast';
+import { MIN_USABLE_DAYS, type History } from '@/lib/glucose/history';
+import { similarWeekdays } from '@/lib/glucose/matching';
+import { QUESTION_WORDS, QUESTIONS, type DailyAnswer } from '@/lib/glucose/questions';
+import { WINDOWS } from '@/lib/glucose/windows';
+import { compareSides, type Comparison, type DayTir, type Side } from './compare';
+import { longTrendIn } from './longTrend';
+import type { Finding } from './types';
+
+const MIN_GROUP_DAYS = 4;
+const MIN_EVENT_DAYS = 3;
+
+function sideOf(label: string, noun: string, days: DayTir[], suffix = ''): Side {
+  return { label, counted: (count) => plural(count, noun) + suffix, days };
+}
+
+function split(tirs: readonly DayTir[], isFirst: (date: DayNumber) => boolean): [DayTir[], DayTir[]] {
+  return [tirs.filter(({ date }) => isFirst(date)), tirs.filter(({ date }) => !isFirst(date))];
+}
+
+function weekpart(tirs: readonly DayTir[]): Comparison {
+  const [weekend, weekdays] = split(tirs, (date) => dayTypeOf(date) === 'weekend');
+  return {
+    type: 'weekpart',
+    minDays: MIN_GROUP_DAYS,
+    when: 'at weekends',
+    sides: [sideOf('Weekends', 'weekend day', weekend), sideOf('Weekdays', 'weekday', weekdays)],
+  };
+}
+
+function newShift(tirs: readonly DayTir[], usable: readonly DayNumber[]): Comparison {
+  const [recent, earlier] = split(tirs, (date) => date >= usable[usable.length - 7]);
+  return {
+    type: 'newShift',
+    minDays: MIN_GROUP_DAYS,
+    when: 'lately',
+    sides: [sideOf('Last 7 days', 'recent day', recent), sideOf('Earlier days', 'earlier day', earlier)],
+  };
+}
+
+/** None when the two groups are just weekdays and weekends. */
+function similarDay(tirs: readonly DayTir[], weekdays: readonly number[]): Comparison[] {
+  const [alike, others] = split(tirs, (date) => weekdays.includes(weekdayOf(date)));
+  const types = [alike, others].map((days) => [...new Set(days.map(({ date }) => dayTypeOf(date)))]);
+  if (types.every(({ length }) => length === 1) && types[0][0] !== types[1][0]) return [];
+  const mondayFirst = [...weekdays].sort((a, b) => (a || 7) - (b || 7));
+  const names = listOf(mondayFirst.map((weekday) => `${WEEKDAY_NAMES[weekday]}s`));
+  return [
+    {
+      type: 'similarDay',
+      subject: weekdays.join(''),
+      minDays: MIN_GROUP_DAYS,
+      when: `on ${names}`,
+      sides: [sideOf(names, 'such day', alike), sideOf('Other days', 'other day', others)],
+    },
+  ];
+}
+
+function events(tirs: readonly DayTir[], answers: ReadonlyMap<DayNumber, DailyAnswer>): Comparison[] {
+  return QUESTIONS.map((question) => {
+    const { thing } = QUESTION_WORDS[question];
+    const answered = (value: boolean): DayTir[] =>
+      tirs.filter(({ date }) => answers.get(date)?.[question] === value);
+    return {
+      type: 'event',
+      subject: question,
+      minDays: MIN_EVENT_DAYS,
+      when: `on days with ${thing}`,
+      sides: [
+        sideOf(`With ${thing}`, 'day', answered(true), ` with ${thing}`),
+        sideOf('Without', 'day', answered(false), ' without'),
+      ],
+    };
+  });
+}
+
+/** Every pattern that holds over the last 30 usable days. */
+export function findPatterns(history: History, answers: readonly DailyAnswer[], today: DayNumber): Finding[] {
+  const usable = history.usableBefore(today);
+  if (usable.length < MIN_USABLE_DAYS) return [];
+  const weekdays = similarWeekdays(history, today);
+  const answersByDate = new Map(answers.map((answer) => [answer.date, answer]));
+  return WINDOWS.flatMap((window) => {
+    const tirs = usable.flatMap((date) => {
+      const tir = coveredTir(history.windowsOn(date)[window]);
+      return tir === null ? [] : [{ date, tir }];
+    });
+    const comparisons = [
+      weekpart(tirs),
+      ...similarDay(tirs, weekdays),
+      newShift(tirs, usable),
+      ...events(tirs, answersByDate),
+    ];
+    const found = comparisons.map((comparison) => compareSides(window, comparison));
+    return [...found, longTrendIn(history, usable, window, tirs)].filter((finding) => finding !== null);
+  });
+}

@@ -1,0 +1,81 @@
+import type { DayNumber } from '@/lib/format/dates';
+import { phoneDateAt } from '@/lib/glucose/calendar';
+import type { Finding, Insight } from './types';
+
+export const DISMISSAL_DAYS = 14;
+
+/** A pattern that returns within this many days is the same insight. */
+const MEMORY_DAYS = 14;
+
+export type InsightAction = 'pin' | 'unpin' | 'dismiss' | 'restore';
+
+function isSameKind(a: Finding, b: Finding): boolean {
+  return a.type === b.type && a.window === b.window;
+}
+
+function isSamePattern(a: Finding, b: Finding): boolean {
+  return isSameKind(a, b) && a.subject === b.subject;
+}
+
+function isDismissed({ dismissedOn }: Pick<Insight, 'dismissedOn'>, today: DayNumber): boolean {
+  return dismissedOn !== null && today - dismissedOn < DISMISSAL_DAYS;
+}
+
+function holding(insight: Omit<Insight, 'state'>, today: DayNumber): Insight {
+  if (isDismissed(insight, today)) return { ...insight, state: 'dismissed' };
+  return { ...insight, dismissedOn: null, state: insight.pinned ? 'pinned' : 'active' };
+}
+
+/** The insights to store, given those stored and the patterns that hold now. */
+export function reconcile(
+  stored: readonly Insight[],
+  findings: readonly Finding[],
+  now: number,
+  newId: () => string,
+): Insight[] {
+  const today = phoneDateAt(now);
+  const current = findings.map((finding) => {
+    const known = stored.find((insight) => isSamePattern(insight, finding)) ?? {
+      id: newId(),
+      firstSeen: today,
+      createdAt: new Date(now).toISOString(),
+      pinned: false,
+      dismissedOn: null,
+    };
+    return holding({ ...known, ...finding, lastSeen: today }, today);
+  });
+  const lapsed = stored
+    .filter((insight) => !findings.some((finding) => isSamePattern(insight, finding)))
+    .filter((insight) => today - insight.lastSeen <= MEMORY_DAYS || isDismissed(insight, today))
+    .map((insight): Insight => ({ ...insight, state: 'expired' }));
+  return [...current, ...lapsed];
+}
+
+export function actOn(insight: Insight, action: InsightAction, today: DayNumber): Insight {
+  const changes: Record<InsightAction, Partial<Insight>> = {
+    pin: { pinned: true },
+    unpin: { pinned: false },
+    dismiss: { dismissedOn: today },
+    restore: { dismissedOn: null },
+  };
+  const changed = { ...insight, ...changes[action] };
+  return insight.state === 'expired' ? changed : holding(changed, today);
+}
+
+/** What the user sees, in order. A dismissal also hides unpinned insights of its type and window. */
+export function visibleInsights(all: readonly Insight[], today: DayNumber): Insight[] {
+  const dismissed = all.filter((insight) => isDismissed(insight, today));
+  return all
+    .filter(
+      (insight) =>
+        insight.state === 'pinned' ||
+        (insight.state === 'active' && !dismissed.some((other) => isSameKind(other, insight))),
+    )
+    .sort(
+      (a, b) =>
+        Number(b.pinned) - Number(a.pinned) ||
+        Number(a.couldBeChance) - Number(b.couldBeChance) ||
+        b.priority - a.priority ||
+        b.createdAt.localeCompare(a.createdAt),
+    );
+}

@@ -1,0 +1,62 @@
+import type { DayNumber } from '@/lib/format/dates';
+import { formatPercent } from '@/lib/format/numbers';
+import { capitalise } from '@/lib/format/words';
+import type { History } from '@/lib/glucose/history';
+import { atLeast, mean } from '@/lib/glucose/statistics';
+import { WINDOW_WORDS, WINDOWS, type WindowName } from '@/lib/glucose/windows';
+import { evidenceOf, MIN_EFFECT_POINTS, priorityOf, type DayTir } from './compare';
+import type { Finding } from './types';
+
+const BLOCKS = 4;
+const BLOCK_DAYS = 7;
+
+/** The time in range of a day's other windows together; NaN when they hold no slot. */
+function restOfDayTir(history: History, date: DayNumber, except: WindowName): number {
+  let inRange = 0;
+  let count = 0;
+  for (const window of WINDOWS) {
+    if (window === except) continue;
+    const { tally } = history.windowsOn(date)[window];
+    inRange += tally.inRange;
+    count += tally.count;
+  }
+  return inRange / count;
+}
+
+/** A window that trails the rest of the day in each of the last four runs of seven usable days. */
+export function longTrendIn(
+  history: History,
+  usable: readonly DayNumber[],
+  window: WindowName,
+  tirs: readonly DayTir[],
+): Finding | null {
+  const dates = usable.slice(-BLOCKS * BLOCK_DAYS);
+  if (dates.length < BLOCKS * BLOCK_DAYS) return null;
+  const days = tirs
+    .filter(({ date }) => date >= dates[0])
+    .map((day) => ({ ...day, rest: restOfDayTir(history, day.date, window) }))
+    .filter(({ rest }) => !Number.isNaN(rest));
+  const shortfallOver = (some: typeof days): number => mean(some.map(({ tir, rest }) => rest - tir)) * 100;
+  for (let first = 0; first < dates.length; first += BLOCK_DAYS) {
+    const block = days.filter(({ date }) => date >= dates[first] && date <= dates[first + BLOCK_DAYS - 1]);
+    if (!atLeast(shortfallOver(block), MIN_EFFECT_POINTS)) return null;
+  }
+  const name = capitalise(WINDOW_WORDS[window].plural);
+  const own = evidenceOf(name, days);
+  const others = evidenceOf(
+    'Rest of the day',
+    days.map(({ date, rest }) => ({ date, tir: rest })),
+  );
+  const effectSize = shortfallOver(days);
+  return {
+    type: 'longTrend',
+    window,
+    subject: '',
+    title: `${name} have been in range less often for four weeks`,
+    detail: `Time in range was ${formatPercent(own.tir)} over ${days.length} days, and ${formatPercent(others.tir)} for the rest of those days.`,
+    effectSize,
+    priority: priorityOf(effectSize, days.length),
+    couldBeChance: false,
+    evidence: [own, others],
+  };
+}

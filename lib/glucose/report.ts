@@ -1,0 +1,107 @@
+import type { DayNumber } from '@/lib/format/dates';
+import { glucosePlaceholder } from '@/lib/format/glucose';
+import { formatPercent, plural } from '@/lib/format/numbers';
+import { capitalise, decapitalise, listOf } from '@/lib/format/words';
+import type { DayType } from './calendar';
+import { hasLowsMarker, type WindowForecast } from './forecast';
+import { MIN_USABLE_DAYS } from './history';
+import type { Finding } from './insights/types';
+import { MATCH_NOUNS } from './matching';
+import { greatest } from './statistics';
+import { SPIKE_MGDL } from './tally';
+import { WINDOW_WORDS } from './windows';
+
+export interface DayReport {
+  date: DayNumber;
+  headline: string;
+  /** Holds glucose values as placeholders. */
+  body: string;
+  dayType: DayType;
+  similarDays: DayNumber[];
+  generatedAt: string;
+  /** False while it lacks a forecast or a fresh read, so that a later sync that day writes it again. */
+  settled: boolean;
+}
+
+export interface ReportFacts {
+  forecasts: readonly WindowForecast[];
+  topInsight: Pick<Finding, 'title' | 'couldBeChance'> | null;
+  yesterdayScore: number | null;
+}
+
+type ReportText = Pick<DayReport, 'headline' | 'body'>;
+
+/** The consensus goal for time in range. No window below it is called calm. */
+const CALM_TIR = 0.7;
+
+const SPIKE = glucosePlaceholder(SPIKE_MGDL);
+
+function outOfBasis(days: number, { basisDays, dayType }: WindowForecast): string {
+  return `${days} of ${plural(basisDays, MATCH_NOUNS[dayType])}`;
+}
+
+function sentence(...clauses: (string | null)[]): string | null {
+  const text = clauses.filter(Boolean).join(', and ');
+  return text ? `${capitalise(text)}.` : null;
+}
+
+function hardestClause(hardest: WindowForecast, subject: string): string {
+  if (hardest.spikeDays > 0) return `${subject} went above ${SPIKE} on ${outOfBasis(hardest.spikeDays, hardest)}`;
+  const days = plural(hardest.basisDays, MATCH_NOUNS[hardest.dayType]);
+  return `${subject} was ${formatPercent(hardest.tirEstimate)} in range over ${days}`;
+}
+
+function lowsClause(marked: readonly WindowForecast[]): string | null {
+  const most = greatest(marked, ({ lowDays, basisDays }) => lowDays / basisDays);
+  if (!most) return null;
+  const others = marked.filter((other) => other !== most).map(({ window }) => WINDOW_WORDS[window].during);
+  const also = others.length > 0 ? ` (often ${listOf(others)} too)` : '';
+  return `lows came ${WINDOW_WORDS[most.window].during} on ${outOfBasis(most.lowDays, most)}${also}`;
+}
+
+function closingSentence({ topInsight, yesterdayScore }: ReportFacts): string | null {
+  const lead = topInsight?.couldBeChance ? 'one pattern may be just chance' : 'one pattern stands out';
+  return sentence(
+    yesterdayScore === null ? null : `yesterday scored ${yesterdayScore}`,
+    topInsight && `${lead}: ${decapitalise(topInsight.title)}`,
+  );
+}
+
+function forecastText(forecasts: readonly WindowForecast[]): { headline: string; sentences: (string | null)[] } {
+  const [hardest, ...others] = [...forecasts].sort(
+    (a, b) => b.spikeDays / b.basisDays - a.spikeDays / a.basisDays || a.tirEstimate - b.tirEstimate,
+  );
+  const marked = forecasts.filter(hasLowsMarker);
+  const best = greatest(
+    others.filter((other) => !hasLowsMarker(other)),
+    ({ tirEstimate }) => tirEstimate,
+  );
+  const bestClause = best
+    ? `${best.window} looks ${best.tirEstimate >= CALM_TIR ? 'calmest' : 'best'}, at ${formatPercent(best.tirEstimate)} in range`
+    : null;
+  const second = sentence(bestClause, lowsClause(marked));
+  const quiet = forecasts.every(({ spikeRisk, tirEstimate }) => spikeRisk === 'low' && tirEstimate >= CALM_TIR);
+  if (!quiet) {
+    const headline = `${WINDOW_WORDS[hardest.window].name} looks hardest today`;
+    return { headline, sentences: [sentence(hardestClause(hardest, 'it')), second] };
+  }
+  const first = forecasts.some(({ spikeDays }) => spikeDays > 0)
+    ? hardestClause(hardest, `spikes were rare: even ${hardest.window}, the hardest part,`)
+    : `no part of the day went above ${SPIKE} on days like this`;
+  return {
+    headline: marked.length > 0 ? 'Few spikes, but some lows on days like this' : 'Today looks calm',
+    sentences: [sentence(first), second],
+  };
+}
+
+/** A headline and two or three sentences. */
+export function writeReport(facts: ReportFacts): ReportText {
+  const learning = {
+    headline: 'Still getting to know your days',
+    sentences: [`The forecast starts after ${MIN_USABLE_DAYS} full days of readings.`],
+  };
+  const { headline, sentences } = facts.forecasts.length > 0 ? forecastText(facts.forecasts) : learning;
+  const body = [...sentences, closingSentence(facts)].filter(Boolean);
+  if (body.length < 2) body.push('Yesterday had too few readings for a score.');
+  return { headline, body: body.join(' ') };
+}

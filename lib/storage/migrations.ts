@@ -1,0 +1,106 @@
+import { inTransaction } from './transaction';
+import { StorageError, type Sql } from './types';
+
+/** Migration n takes `user_version` from n − 1 to n. Once released, one is never edited: add the next. */
+export const MIGRATIONS: readonly string[] = [
+  `
+  CREATE TABLE readings (
+    seq INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    epochMs INTEGER NOT NULL,
+    timestamp TEXT GENERATED ALWAYS AS (strftime('%Y-%m-%dT%H:%M:%fZ', epochMs / 1000.0, 'unixepoch')) VIRTUAL,
+    offsetMinutes INTEGER NOT NULL,
+    valueMgdl REAL NOT NULL,
+    source TEXT NOT NULL
+  );
+  CREATE INDEX readingsByTime ON readings (epochMs, offsetMinutes);
+  CREATE TABLE sources (name TEXT PRIMARY KEY) WITHOUT ROWID;
+  CREATE TABLE skippedSamples (key TEXT PRIMARY KEY) WITHOUT ROWID;
+
+  CREATE TABLE days (date TEXT PRIMARY KEY, usable INTEGER NOT NULL, slots BLOB NOT NULL);
+  CREATE INDEX usableDays ON days (usable, date);
+
+  CREATE TABLE scores (
+    date TEXT PRIMARY KEY,
+    score INTEGER,
+    tir REAL NOT NULL,
+    tbr REAL NOT NULL,
+    cv REAL NOT NULL,
+    coverage REAL NOT NULL,
+    final INTEGER NOT NULL
+  ) WITHOUT ROWID;
+
+  CREATE TABLE forecasts (
+    date TEXT NOT NULL,
+    "window" TEXT NOT NULL,
+    p25 INTEGER NOT NULL,
+    p75 INTEGER NOT NULL,
+    tirEstimate REAL NOT NULL,
+    spikeRisk TEXT NOT NULL,
+    basisDays INTEGER NOT NULL,
+    actualTir REAL,
+    spikeDays INTEGER NOT NULL,
+    lowDays INTEGER NOT NULL,
+    dayType TEXT NOT NULL,
+    afterwards INTEGER NOT NULL,
+    PRIMARY KEY (date, "window")
+  ) WITHOUT ROWID;
+
+  CREATE TABLE reports (
+    date TEXT PRIMARY KEY,
+    headline TEXT NOT NULL,
+    body TEXT NOT NULL,
+    dayType TEXT NOT NULL,
+    similarDays TEXT NOT NULL,
+    generatedAt TEXT NOT NULL,
+    settled INTEGER NOT NULL
+  );
+
+  CREATE TABLE insights (
+    id TEXT PRIMARY KEY,
+    type TEXT NOT NULL,
+    title TEXT NOT NULL,
+    detail TEXT NOT NULL,
+    "window" TEXT,
+    effectSize REAL NOT NULL,
+    priority INTEGER NOT NULL,
+    firstSeen TEXT NOT NULL,
+    state TEXT NOT NULL,
+    createdAt TEXT NOT NULL,
+    subject TEXT NOT NULL,
+    couldBeChance INTEGER NOT NULL,
+    evidence TEXT NOT NULL,
+    lastSeen TEXT NOT NULL,
+    pinned INTEGER NOT NULL,
+    dismissedOn TEXT
+  );
+
+  CREATE TABLE answers (
+    date TEXT PRIMARY KEY,
+    exercise INTEGER,
+    alcohol INTEGER,
+    illness INTEGER,
+    stress INTEGER,
+    lateMeal INTEGER,
+    answeredAt TEXT NOT NULL
+  ) WITHOUT ROWID;
+
+  CREATE TABLE progress (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    seq INTEGER NOT NULL,
+    asOf INTEGER,
+    rules TEXT,
+    staleFrom TEXT,
+    staleTo TEXT,
+    insightsAt INTEGER
+  );
+  `,
+];
+
+export async function migrate(sql: Sql, migrations: readonly string[] = MIGRATIONS): Promise<void> {
+  const [{ user_version: version }] = await sql.all<{ user_version: number }>('PRAGMA user_version');
+  if (version > migrations.length) throw new StorageError('newer');
+  for (let next = version + 1; next <= migrations.length; next++) {
+    await inTransaction(sql, () => sql.exec(`${migrations[next - 1]}; PRAGMA user_version = ${next}`));
+  }
+}

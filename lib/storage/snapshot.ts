@@ -1,0 +1,50 @@
+import type { DayNumber } from '@/lib/format/dates';
+import { phoneDateAt } from '@/lib/glucose/calendar';
+import type { WindowForecast } from '@/lib/glucose/forecast';
+import { HISTORY_DAYS, type History, type Rules } from '@/lib/glucose/history';
+import type { Insight } from '@/lib/glucose/insights/types';
+import { answerableDates, type DailyAnswer } from '@/lib/glucose/questions';
+import type { Reading } from '@/lib/glucose/readings';
+import type { DayReport } from '@/lib/glucose/report';
+import type { DayScore } from '@/lib/glucose/score';
+import type { Records } from './records';
+
+/** What the screens of some dates draw on. */
+export interface DateRecords {
+  history: History;
+  forecasts: WindowForecast[];
+  reports: DayReport[];
+}
+
+/** All that the tabs draw on: today and the 30 dates before it. Its size does not grow with history. */
+export interface Snapshot extends DateRecords {
+  today: DayNumber;
+  scores: DayScore[];
+  newest: Reading | null;
+  insights: Insight[];
+  answers: DailyAnswer[];
+}
+
+export async function loadDate(records: Records, date: DayNumber, rules: Rules): Promise<DateRecords> {
+  return {
+    // The date's early hours belong to the forecast of the date before.
+    history: await records.days.historyFor(date - 1, date, rules),
+    forecasts: await records.forecasts.between(date, date),
+    reports: await records.reports.between(date, date),
+  };
+}
+
+export async function loadSnapshot(records: Records, rules: Rules, now: number): Promise<Snapshot> {
+  const today = phoneDateAt(now);
+  const first = today - HISTORY_DAYS;
+  return {
+    today,
+    history: await records.days.historyFor(today - 1, today, rules, first),
+    forecasts: await records.forecasts.between(first, today),
+    reports: await records.reports.between(today, today),
+    scores: await records.scores.between(first, today),
+    newest: await records.readings.newestUpTo(now),
+    insights: await records.insights.all(),
+    answers: await records.answers.between(Math.min(...answerableDates(today)), today),
+  };
+}

@@ -1,0 +1,70 @@
+import { toDateKey } from '@/lib/format/dates';
+import { formatGlucoseRange } from '@/lib/format/glucose';
+import { formatPercent } from '@/lib/format/numbers';
+import { formatTimeSpan } from '@/lib/format/times';
+import { datesFrom } from '@/lib/glucose/calendar';
+import { findForecast, type WindowForecast } from '@/lib/glucose/forecast';
+import { heatmapOf, type HeatBlock } from '@/lib/glucose/heatmap';
+import { HISTORY_DAYS } from '@/lib/glucose/history';
+import { freshnessOf } from '@/lib/glucose/readings';
+import type { Measures } from '@/lib/glucose/score';
+import { WINDOWS } from '@/lib/glucose/windows';
+import type { Snapshot } from '@/lib/storage/snapshot';
+
+type Block = Pick<HeatBlock, 'hour' | 'tir'> | null;
+
+export interface Summary {
+  usableDays: number;
+  noRecentData: boolean;
+  forecast: Omit<WindowForecast, 'date' | 'dayType' | 'actualTir' | 'afterwards'>[];
+  scores: ({ date: string; coverage: number; score: number | null } & Partial<Measures>)[];
+  heatmap: { rows: { date: string; means: (number | null)[] }[]; hardest: Block; best: Block };
+}
+
+/** What the screens would show. */
+export function summarise({ today, history, forecasts, scores, newest }: Snapshot, now: number): Summary {
+  const { rows, hardest, best } = heatmapOf(history, today, 14);
+  const brief = (block: HeatBlock | null): Block => block && { hour: block.hour, tir: block.tir };
+  return {
+    usableDays: history.usableBefore(today).length,
+    noRecentData: freshnessOf(newest, now) === 'stopped',
+    forecast: WINDOWS.flatMap((window) => findForecast(forecasts, { date: today, window }) ?? []).map(
+      ({ date, dayType, actualTir, afterwards, ...figures }) => figures,
+    ),
+    scores: datesFrom(today - HISTORY_DAYS, today - 1).map((date) => {
+      const { coverage = 0, score = null, tir, tbr, cv } = scores.find((day) => day.date === date) ?? {};
+      return { date: toDateKey(date), coverage, score, ...(score !== null && { tir, tbr, cv }) };
+    }),
+    heatmap: {
+      rows: rows.map(({ date, cells }) => ({ date: toDateKey(date), means: cells.map(({ mean }) => mean) })),
+      hardest: brief(hardest),
+      best: brief(best),
+    },
+  };
+}
+
+export function summaryAsText({ usableDays, noRecentData, forecast, scores, heatmap }: Summary): string {
+  const block = (name: string, found: Block): string =>
+    found
+      ? `${name}: ${formatTimeSpan(found.hour * 60, found.hour * 60 + 120, true)}, ${formatPercent(found.tir)} in range`
+      : `${name}: not enough data`;
+  return [
+    `Usable days: ${usableDays}`,
+    ...(noRecentData ? ['No recent data from your CGM'] : []),
+    '\nForecast (mg/dL)',
+    ...(forecast.length === 0 ? ['None yet'] : []),
+    ...forecast.map(
+      ({ window, p25, p75, tirEstimate, spikeRisk, spikeDays, lowDays, basisDays }) =>
+        `${window.padEnd(10)} ${formatGlucoseRange(p25, p75, 'mgdl').padEnd(9)} ${formatPercent(tirEstimate)} in range, ` +
+        `spike risk ${spikeRisk} (${spikeDays} of ${basisDays} days), lows on ${lowDays}`,
+    ),
+    '\nScores',
+    ...scores.map(
+      ({ date, score, coverage }) => `${date} ${score ?? 'Not enough data'} (${formatPercent(coverage)} covered)`,
+    ),
+    '\nHeatmap (hourly means, mg/dL)',
+    ...heatmap.rows.map(({ date, means }) => date + means.map((mean) => String(mean ?? '·').padStart(4)).join('')),
+    block('Hardest hours', heatmap.hardest),
+    block('Best hours', heatmap.best),
+  ].join('\n');
+}
