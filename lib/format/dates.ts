@@ -37,3 +37,13 @@ export function parseDateKey(text: string): DayNumber | null {
   const date = fromDateKey(text);
   return Number.isInteger(date) && toDateKey(date) === text ? date : null;
 }
+
+/** Dates in rising order, by month: "29, 30 Jun · 1, 4 Jul". */
+export function formatDates(dates: readonly DayNumber[]): string {
+  const parts = dates.map((date) => formatDate(date, 'short').split(' '));
+  return parts
+    .map(([day, month], i) =>
+      parts[i + 1]?.[1] === month ? `${day}, ` : `${day}\u00a0${month}${parts[i + 1] ? ' · ' : ''}`,
+    )
+    .join('');
+}

@@ -22,7 +22,9 @@ export function isOffScale(mgdl: number): boolean {
 export function formatGlucose(mgdl: number, unit: Unit): string {
   const shown = clampForDisplay(mgdl);
   const text =
-    unit === 'mgdl' ? String(roundHalfUp(shown)) : (roundHalfUp((shown * 10) / MGDL_PER_MMOL) / 10).toFixed(1);
+    unit === 'mgdl'
+      ? String(roundHalfUp(shown))
+      : (roundHalfUp((shown * 10) / MGDL_PER_MMOL) / 10).toFixed(1);
   if (!isOffScale(mgdl)) return text;
   return mgdl < shown ? `<${text}` : `${text}+`;
 }

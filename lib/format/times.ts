@@ -12,8 +12,12 @@ export function timeAsDate(minutes: number): Date {
   return new Date(2001, 0, 15, 0, minutes % DAY_MINUTES);
 }
 
+export function hhmmOf(time: Date): string {
+  return format(time, 'HH:mm');
+}
+
 export function toHhmm(minutes: number): string {
-  return format(timeAsDate(minutes), 'HH:mm');
+  return hhmmOf(timeAsDate(minutes));
 }
 
 /** `minutes` may run past midnight. On a 12-hour clock, whole hours read "7 am". */

@@ -8,5 +8,7 @@ export function decapitalise(text: string): string {
 
 /** "a", "a and b", "a, b and c". Hermes has no Intl.ListFormat. */
 export function listOf(items: readonly string[]): string {
-  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
+  return items.length < 2
+    ? items.join('')
+    : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
 }

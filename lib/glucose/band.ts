@@ -61,7 +61,10 @@ function bandOver(history: History, span: Span): BandPoint[][] {
   const steps = Math.min(MAX_STEPS, Math.ceil((span.end - span.start) / MIN_STEP_MINUTES));
   const step = (span.end - span.start) / steps;
   const pools = Array.from({ length: steps + 1 }, () => new Pool());
-  const dates = datesFrom(windowAt(span.start, history.rules).date, windowAt(span.end - 1, history.rules).date);
+  const dates = datesFrom(
+    windowAt(span.start, history.rules).date,
+    windowAt(span.end - 1, history.rules).date,
+  );
   for (const date of dates) {
     visitMatchingSlots(history, date, span, (time, value, weight) =>
       pools[Math.round((time + SLOT_MINUTES / 2 - span.start) / step)]?.add(value, weight),

@@ -13,7 +13,13 @@ export interface DailyAnswer extends Answers {
   answeredAt: string;
 }
 
-export const NO_ANSWERS: Answers = { exercise: null, alcohol: null, illness: null, stress: null, lateMeal: null };
+export const NO_ANSWERS: Answers = {
+  exercise: null,
+  alcohol: null,
+  illness: null,
+  stress: null,
+  lateMeal: null,
+};
 
 export const QUESTION_WORDS: Record<Question, { prompt: string; thing: string }> = {
   exercise: { prompt: 'Did you exercise?', thing: 'exercise' },
@@ -31,7 +37,7 @@ const ROTATION: Question[][] = [
 
 const ASKED_FROM = 18 * 60;
 
-export function questionsOn(date: DayNumber): Question[] {
+function questionsOn(date: DayNumber): Question[] {
   return ['exercise', ...ROTATION[date % ROTATION.length]];
 }
 
@@ -40,16 +46,23 @@ export function answerableDates(today: DayNumber): DayNumber[] {
   return [today, today - 1, today - 2];
 }
 
-export function answeredCount(date: DayNumber, answers: Answers): number {
-  return questionsOn(date).filter((question) => answers[question] !== null).length;
-}
-
 export function answersOn(all: readonly DailyAnswer[], date: DayNumber): Answers {
   return all.find((answer) => answer.date === date) ?? NO_ANSWERS;
 }
 
+export interface QuestionDay {
+  date: DayNumber;
+  asked: { question: Question; answer: boolean | null }[];
+  answered: number;
+}
+
+export function questionDayOn(all: readonly DailyAnswer[], date: DayNumber): QuestionDay {
+  const asked = questionsOn(date).map((question) => ({ question, answer: answersOn(all, date)[question] }));
+  return { date, asked, answered: asked.filter(({ answer }) => answer !== null).length };
+}
+
 export function areQuestionsDue(now: WallTime, shownOn: string | null, all: readonly DailyAnswer[]): boolean {
   const today = dateOf(now);
-  const untouched = answeredCount(today, answersOn(all, today)) === 0;
+  const untouched = questionDayOn(all, today).answered === 0;
   return now % DAY_MINUTES >= ASKED_FROM && shownOn !== toDateKey(today) && untouched;
 }

@@ -1,4 +1,6 @@
-import { HOUR_MS, MINUTE_MS, phoneOffsetAt } from './calendar';
+import { roundHalfUp } from '@/lib/format/numbers';
+import { HOUR_MS, MINUTE_MS, phoneOffsetAt, wallTimeAt, type WallTime } from './calendar';
+import { levelOf, type Level, type TargetRange } from './tally';
 
 /** A value as the health store hands it over. Any field may be malformed. */
 export interface GlucoseSample {
@@ -61,4 +63,23 @@ export function freshnessOf(newest: Reading | null, now: number): Freshness {
   // Dexcom's apps write to the health store three hours late.
   if (/dexcom/i.test(newest.source)) return age > 6 * HOUR_MS ? 'stopped' : 'delayed';
   return age > 3 * HOUR_MS ? 'stopped' : 'old';
+}
+
+export interface LatestReading {
+  valueMgdl: number;
+  level: Level;
+  time: WallTime;
+  ageMs: number;
+  live: boolean;
+}
+
+export function latestOf(newest: Reading | null, range: TargetRange, now: number): LatestReading | null {
+  if (!newest) return null;
+  return {
+    valueMgdl: newest.valueMgdl,
+    level: levelOf(roundHalfUp(newest.valueMgdl), range),
+    time: wallTimeAt(newest.epochMs, newest.offsetMinutes),
+    ageMs: now - newest.epochMs,
+    live: freshnessOf(newest, now) === 'live',
+  };
 }

@@ -46,7 +46,8 @@ function sentence(...clauses: (string | null)[]): string | null {
 }
 
 function hardestClause(hardest: WindowForecast, subject: string): string {
-  if (hardest.spikeDays > 0) return `${subject} went above ${SPIKE} on ${outOfBasis(hardest.spikeDays, hardest)}`;
+  if (hardest.spikeDays > 0)
+    return `${subject} went above ${SPIKE} on ${outOfBasis(hardest.spikeDays, hardest)}`;
   const days = plural(hardest.basisDays, MATCH_NOUNS[hardest.dayType]);
   return `${subject} was ${formatPercent(hardest.tirEstimate)} in range over ${days}`;
 }
@@ -67,7 +68,10 @@ function closingSentence({ topInsight, yesterdayScore }: ReportFacts): string | 
   );
 }
 
-function forecastText(forecasts: readonly WindowForecast[]): { headline: string; sentences: (string | null)[] } {
+function forecastText(forecasts: readonly WindowForecast[]): {
+  headline: string;
+  sentences: (string | null)[];
+} {
   const [hardest, ...others] = [...forecasts].sort(
     (a, b) => b.spikeDays / b.basisDays - a.spikeDays / a.basisDays || a.tirEstimate - b.tirEstimate,
   );
@@ -80,7 +84,9 @@ function forecastText(forecasts: readonly WindowForecast[]): { headline: string;
     ? `${best.window} looks ${best.tirEstimate >= CALM_TIR ? 'calmest' : 'best'}, at ${formatPercent(best.tirEstimate)} in range`
     : null;
   const second = sentence(bestClause, lowsClause(marked));
-  const quiet = forecasts.every(({ spikeRisk, tirEstimate }) => spikeRisk === 'low' && tirEstimate >= CALM_TIR);
+  const quiet = forecasts.every(
+    ({ spikeRisk, tirEstimate }) => spikeRisk === 'low' && tirEstimate >= CALM_TIR,
+  );
   if (!quiet) {
     const headline = `${WINDOW_WORDS[hardest.window].name} looks hardest today`;
     return { headline, sentences: [sentence(hardestClause(hardest, 'it')), second] };

@@ -1,9 +1,10 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { roundHalfUp } from '@/lib/format/numbers';
 import { DAY_MINUTES } from '@/lib/format/times';
+import { datesFrom, dayTypeOf, type DayType } from './calendar';
 import type { History } from './history';
 import { isUsableDay, isWellCovered, SLOT_MINUTES, SLOTS_PER_DAY, type Slot } from './slots';
-import { sum } from './statistics';
+import { mean, sum } from './statistics';
 import { tallyOf, type Tally } from './tally';
 
 export interface Measures {
@@ -77,4 +78,20 @@ export function dayScoreOf(history: History, date: DayNumber, today: DayNumber):
     coverage: Math.min(1, slots.length / SLOTS_PER_DAY),
     final,
   };
+}
+
+export interface ScoreTrend {
+  /** The 30 dates before today, oldest first. */
+  days: { date: DayNumber; dayType: DayType; score: number | null }[];
+  average: number | null;
+}
+
+export function scoreTrendOf(scores: readonly DayScore[], today: DayNumber): ScoreTrend {
+  const days = datesFrom(today - 30, today - 1).map((date) => ({
+    date,
+    dayType: dayTypeOf(date),
+    score: scores.find((day) => day.date === date)?.score ?? null,
+  }));
+  const scored = days.flatMap(({ score }) => score ?? []);
+  return { days, average: scored.length > 0 ? roundHalfUp(mean(scored)) : null };
 }

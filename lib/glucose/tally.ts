@@ -62,5 +62,17 @@ export function tallyOf(slots: readonly Slot[], { lowMgdl, highMgdl }: TargetRan
     sumOfSquares += value * value;
   }
   const inRange = count - below - above;
-  return { count, measured, below, inRange, above, lows, spiked: max > SPIKE_MGDL, min, max, sum, sumOfSquares };
+  return {
+    count,
+    measured,
+    below,
+    inRange,
+    above,
+    lows,
+    spiked: max > SPIKE_MGDL,
+    min,
+    max,
+    sum,
+    sumOfSquares,
+  };
 }

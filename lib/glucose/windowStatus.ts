@@ -1,6 +1,6 @@
 import type { DayNumber } from '@/lib/format/dates';
 import type { Span, WallTime } from './calendar';
-import { actualTirOf, findForecast, type WindowForecast } from './forecast';
+import { actualTirOf, findForecast, hasLowsMarker, isEarlyEstimate, type WindowForecast } from './forecast';
 import type { History, LivedWindow } from './history';
 import { Pool } from './pool';
 import { isAsleep, WINDOWS, type DatedWindow } from './windows';
@@ -14,10 +14,15 @@ export interface Outcome {
   hadLow: boolean;
 }
 
+export interface ShownForecast extends WindowForecast {
+  lowsMarker: boolean;
+  early: boolean;
+}
+
 export interface WindowStatus extends DatedWindow {
   span: Span;
   phase: 'asleep' | 'ahead' | 'now' | 'passed';
-  forecast: WindowForecast | null;
+  forecast: ShownForecast | null;
   /** Null until the window has passed with enough readings. */
   outcome: Outcome | null;
 }
@@ -43,12 +48,17 @@ export function windowStatusesOn(
 ): WindowStatus[] {
   return WINDOWS.map((window) => {
     const lived = history.windowsOn(date)[window];
+    const forecast = findForecast(forecasts, { date, window });
     return {
       date,
       window,
       span: lived.span,
       phase: phaseOf(lived.span, now),
-      forecast: findForecast(forecasts, { date, window }),
+      forecast: forecast && {
+        ...forecast,
+        lowsMarker: hasLowsMarker(forecast),
+        early: isEarlyEstimate(forecast),
+      },
       outcome: outcomeOf(lived, now),
     };
   });

@@ -50,7 +50,8 @@ export function createHealthConnectSource(api: HealthConnectApi): HealthSource {
     try {
       const { SDK_AVAILABLE, SDK_UNAVAILABLE } = api.SdkAvailabilityStatus;
       const status = await api.getSdkStatus();
-      if (status !== SDK_AVAILABLE) throw new HealthError(status === SDK_UNAVAILABLE ? 'missing' : 'outdated');
+      if (status !== SDK_AVAILABLE)
+        throw new HealthError(status === SDK_UNAVAILABLE ? 'missing' : 'outdated');
       initialised ||= await api.initialize();
       return await work();
     } catch (error) {

@@ -38,7 +38,8 @@ export function createHealthKitSource(api: HealthKitApi): HealthSource {
       return await work();
     } catch (error) {
       // The store can stay sealed for a moment after unlocking, so the message counts too.
-      const sealed = /protected health data/i.test(String(error)) || !(await api.isProtectedDataAvailableAsync());
+      const sealed =
+        /protected health data/i.test(String(error)) || !(await api.isProtectedDataAvailableAsync());
       throw new HealthError(sealed ? 'locked' : 'failed');
     }
   }

@@ -9,7 +9,8 @@ export const healthStore: HealthStore = {
   kind: 'healthConnect',
   source: createHealthConnectSource(HealthConnect),
   async openSettings() {
-    const installed = (await HealthConnect.getSdkStatus()) === HealthConnect.SdkAvailabilityStatus.SDK_AVAILABLE;
+    const installed =
+      (await HealthConnect.getSdkStatus()) === HealthConnect.SdkAvailabilityStatus.SDK_AVAILABLE;
     if (installed) HealthConnect.openHealthConnectSettings();
     else await openURL(PLAY_STORE_PAGE);
   },

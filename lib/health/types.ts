@@ -42,6 +42,8 @@ export type HealthStoreKind = 'appleHealth' | 'healthConnect';
 export interface HealthStore {
   kind: HealthStoreKind;
   source: HealthSource;
+  /** Only in the preview, when it was opened on another person's readings than last time. */
+  replacesStoredData?: boolean;
   /** Opens the place where access is given, or where the store is installed. */
   openSettings(): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import { fromDateKey, toDateKey, type DayNumber } from '@/lib/format/dates';
 import { History, HISTORY_DAYS, type Rules } from '@/lib/glucose/history';
 import { isUsableDay, type SlotsByDate } from '@/lib/glucose/slots';
-import { decodeSlots, encodeSlots } from './slotBlob';
+import { decodeSlots, encodeSlots } from './slotRuns';
 import type { Sql, SqlValue } from './types';
 
 /** Each date's slots, derived from the readings, so that a month loads as 30 rows whatever the sensor. */
@@ -20,7 +20,7 @@ export interface DayRecords {
 
 export function dayRecords(sql: Sql): DayRecords {
   async function load(query: string, ...params: SqlValue[]): Promise<SlotsByDate> {
-    const rows = await sql.all<{ date: string; slots: Uint8Array }>(query, ...params);
+    const rows = await sql.all<{ date: string; slots: string }>(query, ...params);
     return new Map(rows.map(({ date, slots }) => [fromDateKey(date), decodeSlots(slots)]));
   }
 

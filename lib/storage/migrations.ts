@@ -17,7 +17,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE sources (name TEXT PRIMARY KEY) WITHOUT ROWID;
   CREATE TABLE skippedSamples (key TEXT PRIMARY KEY) WITHOUT ROWID;
 
-  CREATE TABLE days (date TEXT PRIMARY KEY, usable INTEGER NOT NULL, slots BLOB NOT NULL);
+  CREATE TABLE days (date TEXT PRIMARY KEY, usable INTEGER NOT NULL, slots TEXT NOT NULL);
   CREATE INDEX usableDays ON days (usable, date);
 
   CREATE TABLE scores (

@@ -55,7 +55,13 @@ export function readingRecords(sql: Sql): ReadingRecords {
       for (let first = 0; first < readings.length; first += ROWS_PER_INSERT) {
         const rows = readings
           .slice(first, first + ROWS_PER_INSERT)
-          .map((reading) => [reading.id, reading.epochMs, reading.offsetMinutes, reading.valueMgdl, reading.source]);
+          .map((reading) => [
+            reading.id,
+            reading.epochMs,
+            reading.offsetMinutes,
+            reading.valueMgdl,
+            reading.source,
+          ]);
         await sql.run(
           `INSERT OR IGNORE INTO readings (id, epochMs, offsetMinutes, valueMgdl, source)
            SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,

@@ -33,7 +33,14 @@ export interface Records {
   progress: { get(): Promise<Progress>; change(change: Partial<Progress>): Promise<void> };
 }
 
-const NO_PROGRESS: Progress = { seq: 0, asOf: null, rules: null, staleFrom: null, staleTo: null, insightsAt: null };
+const NO_PROGRESS: Progress = {
+  seq: 0,
+  asOf: null,
+  rules: null,
+  staleFrom: null,
+  staleTo: null,
+  insightsAt: null,
+};
 
 export function recordsOn(sql: Sql): Records {
   const scores = tableOf<DayScore>(sql, 'scores', {

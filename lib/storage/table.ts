@@ -38,7 +38,10 @@ export function tableOf<Row>(sql: Sql, name: string, columns: Columns<Row>): Tab
   const picks = fields.map((_, index) => `value ->> ${index}`).join(', ');
   return {
     async select(clause = '', ...params) {
-      const rows = await sql.all<Record<string, unknown>>(`SELECT ${names} FROM ${name} ${clause}`, ...params);
+      const rows = await sql.all<Record<string, unknown>>(
+        `SELECT ${names} FROM ${name} ${clause}`,
+        ...params,
+      );
       for (const [field, codec] of fields) {
         if (!codec) continue;
         for (const row of rows) if (row[field] !== null) row[field] = codec.read(row[field] as never);
@@ -71,7 +74,8 @@ export function byDate<Row extends { date: DayNumber }>(table: Table<Row>): Date
   const BETWEEN = 'WHERE date BETWEEN ? AND ?';
   return {
     between: (first, last) => table.select(`${BETWEEN} ORDER BY date`, toDateKey(first), toDateKey(last)),
-    pageBefore: (date, count) => table.select('WHERE date < ? ORDER BY date DESC LIMIT ?', toDateKey(date), count),
+    pageBefore: (date, count) =>
+      table.select('WHERE date < ? ORDER BY date DESC LIMIT ?', toDateKey(date), count),
     save: table.save,
     async replaceBetween(first, last, rows) {
       await table.remove(BETWEEN, toDateKey(first), toDateKey(last));

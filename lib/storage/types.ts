@@ -1,7 +1,7 @@
 import type { Settings } from '@/lib/glucose/settings';
 import type { Records } from './records';
 
-export type SqlValue = string | number | null | Uint8Array;
+export type SqlValue = string | number | null;
 
 /** The little that the app needs of SQLite: expo-sqlite in the app, better-sqlite3 in tests and scripts. */
 export interface Sql {

@@ -43,21 +43,22 @@ export function createSync(parts: SyncParts, listener: SyncListener = {}): Sync 
     return (await storage.settings()).disclaimerAcceptedAt !== null && !signal.aborted;
   }
 
-  async function analyse(signal: AbortSignal): Promise<void> {
+  /** Without `synced`, fresher readings may be had soon, so the report and routine insights wait for them. */
+  async function analyse(signal: AbortSignal, synced: boolean): Promise<void> {
     if (!(await mayRun(signal))) return;
     const settings = await storage.settings();
     const now = clock.now();
     const newest = await storage.write(async (records) => {
       await rebuildDays(records, settings, now);
       const { history, more } = await updateFigures(records, settings, now);
-      const hasNews = await updateInsights(records, history, now, newId);
-      await updateReport(records, history, { ...settings, now });
+      const hasNews = await updateInsights(records, history, { now, synced, newId });
+      await updateReport(records, history, { ...settings, now, synced });
       return { more, hasNews };
     });
     // A notification that cannot be scheduled blocks nothing.
     if (newest.hasNews) await announceInsight(scheduler, settings, now).catch(() => {});
     if (!signal.aborted) await listener.onFigures?.();
-    for (let { more } = newest; more && !signal.aborted; ) {
+    for (let { more } = newest; more && !signal.aborted;) {
       ({ more } = await storage.write((records) => updateFigures(records, settings, now)));
     }
   }
@@ -67,7 +68,7 @@ export function createSync(parts: SyncParts, listener: SyncListener = {}): Sync 
     const onProgress = (progress: ImportProgress): void => listener.onProgress?.(progress);
     const failure = await importReadings(parts, { ...options, signal, onProgress });
     // Even without new readings, windows pass and days end.
-    await analyseInTurn(() => analyse(signal));
+    await analyseInTurn(() => analyse(signal, !(failure && options.inBackground)));
     return signal.aborted ? null : failure;
   }
 
@@ -85,7 +86,7 @@ export function createSync(parts: SyncParts, listener: SyncListener = {}): Sync 
 
     recompute() {
       const { signal } = controller;
-      return analyseInTurn(() => analyse(signal));
+      return analyseInTurn(() => analyse(signal, false));
     },
 
     planNotifications: () =>

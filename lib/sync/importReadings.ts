@@ -35,7 +35,10 @@ function ask<T>(call: () => Promise<T>, signal: AbortSignal): Promise<Answer<T>>
 }
 
 /** Copies new samples from the health store, piece by piece. Returns what went wrong with the store. */
-export async function importReadings(parts: SyncParts, options: ImportOptions): Promise<HealthFailure | null> {
+export async function importReadings(
+  parts: SyncParts,
+  options: ImportOptions,
+): Promise<HealthFailure | null> {
   const { health, storage, clock } = parts;
   const { deep, inBackground, signal, onProgress } = options;
   const now = clock.now();
@@ -60,7 +63,8 @@ export async function importReadings(parts: SyncParts, options: ImportOptions): 
   for (const [index, { fromMs, toMs }] of pieces.entries()) {
     const read = await ask(() => health.readGlucose(new Date(fromMs), new Date(toMs)), signal);
     if (read.failure === 'tooLarge') refusal = read.failure;
-    else if (read.failure === 'denied') return inBackground ? 'locked' : noteAccess(true).then(() => 'denied');
+    else if (read.failure === 'denied')
+      return inBackground ? 'locked' : noteAccess(true).then(() => 'denied');
     else if (read.failure) return read.failure;
     else if (read.value.length > 0) {
       const { readings, skipped } = screenSamples(read.value);

@@ -10,11 +10,11 @@ const MIN_INTERVAL_MS = 2 * HOUR_MS;
 export async function updateInsights(
   records: Records,
   history: History,
-  now: number,
-  newId: () => string,
+  { now, synced, newId }: { now: number; synced: boolean; newId: () => string },
 ): Promise<boolean> {
   const { insightsAt } = await records.progress.get();
-  if (insightsAt !== null && now >= insightsAt && now - insightsAt < MIN_INTERVAL_MS) return false;
+  const isDue = insightsAt === null || (synced && Math.abs(now - insightsAt) >= MIN_INTERVAL_MS);
+  if (!isDue) return false;
   const today = phoneDateAt(now);
   const answers = await records.answers.between(history.usableBefore(today)[0] ?? today, today);
   const stored = await records.insights.all();

@@ -11,18 +11,19 @@ import type { Records } from '@/lib/storage/records';
 export interface ReportMoment {
   now: number;
   reportTime: string;
-  /** Whether the health store has been read since the report fell due. */
   lastSyncAt: string | null;
+  /** Whether the health store has just been tried. */
+  synced: boolean;
 }
 
 /** Writes today's report once it is due. One made without a fresh read is written again after the next. */
 export async function updateReport(records: Records, history: History, moment: ReportMoment): Promise<void> {
-  const { now, reportTime, lastSyncAt } = moment;
+  const { now, reportTime, lastSyncAt, synced } = moment;
   const time = wallTimeAt(now);
   const date = dateOf(time);
   const dueAt = midnightOf(date) + toMinutes(reportTime);
   const [stored] = await records.reports.between(date, date);
-  const isDue = stored ? !stored.settled : time >= dueAt;
+  const isDue = stored ? !stored.settled : synced && time >= dueAt;
   if (!isDue || (await records.readings.lastSeq()) === 0) return;
 
   const forecasts = forecastFor(history, date, time);

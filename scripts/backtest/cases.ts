@@ -18,7 +18,11 @@ export interface Case {
 /** Daytime windows that are well covered, start right after a covered slot and follow 7 usable days. */
 export function casesIn(samples: readonly GlucoseSample[]): Case[] {
   const points = screenSamples(samples)
-    .readings.map(({ epochMs, offsetMinutes, valueMgdl }): ReadingPoint => [epochMs, offsetMinutes, valueMgdl])
+    .readings.map(({ epochMs, offsetMinutes, valueMgdl }): ReadingPoint => [
+      epochMs,
+      offsetMinutes,
+      valueMgdl,
+    ])
     .sort((a, b) => a[0] - b[0]);
   const days = groupByDate(buildSlots(points));
   const history = new History(days, DEFAULT_SETTINGS);
@@ -27,7 +31,9 @@ export function casesIn(samples: readonly GlucoseSample[]): Case[] {
     .flatMap((date) =>
       WINDOWS.filter((window) => window !== 'overnight').flatMap((window) => {
         const lived = history.windowsOn(date)[window];
-        const latest = history.slotsIn({ start: lived.span.start - SLOT_MINUTES, end: lived.span.start }).pop();
+        const latest = history
+          .slotsIn({ start: lived.span.start - SLOT_MINUTES, end: lived.span.start })
+          .pop();
         return latest && coveredTir(lived) !== null ? [{ history, date, window, lived, latest }] : [];
       }),
     );

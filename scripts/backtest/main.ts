@@ -14,7 +14,8 @@ function printRow(name: string, cells: string[]): void {
 }
 
 function printSummary(cases: readonly Case[]): void {
-  if (cases.length === 0) throw new Error('No window could be judged: a trace needs more than 7 usable days.');
+  if (cases.length === 0)
+    throw new Error('No window could be judged: a trace needs more than 7 usable days.');
   const profiles = cases.map(profileOf);
   const outlooks = cases.map(outlookOf);
   // Where a method has nothing to say, it is scored as the profile.
@@ -26,9 +27,18 @@ function printSummary(cases: readonly Case[]): void {
 
   console.log(`${formatCount(cases.length)} cases; the outlook is withheld in ${formatCount(withheld)}.\n`);
   printRow('Method', ['Time-in-range error', 'Spike Brier', 'Range loss', 'In band']);
-  const rows = { '14-day profile': profile, 'Day-ahead forecast': judge(cases.map(dayAheadOf)), Outlook: outlook };
+  const rows = {
+    '14-day profile': profile,
+    'Day-ahead forecast': judge(cases.map(dayAheadOf)),
+    Outlook: outlook,
+  };
   for (const [name, { tirError, spikeBrier, rangeLoss, inBand }] of Object.entries(rows)) {
-    printRow(name, [tirError.toFixed(2), spikeBrier.toFixed(4), rangeLoss.toFixed(2), `${(inBand * 100).toFixed(1)}%`]);
+    printRow(name, [
+      tirError.toFixed(2),
+      spikeBrier.toFixed(4),
+      rangeLoss.toFixed(2),
+      `${(inBand * 100).toFixed(1)}%`,
+    ]);
   }
   const compared = ['tirError', 'spikeBrier', 'rangeLoss'] as const;
   printRow(
@@ -38,12 +48,17 @@ function printSummary(cases: readonly Case[]): void {
 }
 
 runCommand(() => {
-  const { values, positionals } = parseArgs({ allowPositionals: true, options: { rows: { type: 'boolean' } } });
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { rows: { type: 'boolean' } },
+  });
   if (positionals.length !== 1) throw new Error('Usage: npm run -s backtest -- FOLDER [--rows]');
   const [folder] = positionals;
   const files = readdirSync(folder).filter((file) => /\.csv$/i.test(file));
   if (files.length === 0) throw new Error(`${folder} holds no .csv file.`);
-  const cases = files.sort().flatMap((file) => casesIn(readTrace(join(folder, file))).map((one) => ({ ...one, file })));
+  const cases = files
+    .sort()
+    .flatMap((file) => casesIn(readTrace(join(folder, file))).map((one) => ({ ...one, file })));
   if (!values.rows) return printSummary(cases);
   for (const one of cases) {
     const outlook = outlookOf(one);

@@ -13,7 +13,10 @@ function pinball(value: number, estimate: number, share: number): number {
   return (value - estimate) * (value > estimate ? share : share - 1);
 }
 
-export function errorsOf({ p25, p75, tirEstimate, spikeChance }: Prediction, { slots, tally }: LivedWindow): Errors {
+export function errorsOf(
+  { p25, p75, tirEstimate, spikeChance }: Prediction,
+  { slots, tally }: LivedWindow,
+): Errors {
   return {
     tirError: Math.abs(tirEstimate - tally.inRange / tally.count) * 100,
     spikeBrier: (spikeChance - Number(tally.spiked)) ** 2,
@@ -24,5 +27,10 @@ export function errorsOf({ p25, p75, tirEstimate, spikeChance }: Prediction, { s
 
 export function meanErrors(all: readonly Errors[]): Errors {
   const of = (measure: keyof Errors): number => mean(all.map((errors) => errors[measure]));
-  return { tirError: of('tirError'), spikeBrier: of('spikeBrier'), rangeLoss: of('rangeLoss'), inBand: of('inBand') };
+  return {
+    tirError: of('tirError'),
+    spikeBrier: of('spikeBrier'),
+    rangeLoss: of('rangeLoss'),
+    inBand: of('inBand'),
+  };
 }

@@ -60,10 +60,13 @@ export function summaryAsText({ usableDays, noRecentData, forecast, scores, heat
     ),
     '\nScores',
     ...scores.map(
-      ({ date, score, coverage }) => `${date} ${score ?? 'Not enough data'} (${formatPercent(coverage)} covered)`,
+      ({ date, score, coverage }) =>
+        `${date} ${score ?? 'Not enough data'} (${formatPercent(coverage)} covered)`,
     ),
     '\nHeatmap (hourly means, mg/dL)',
-    ...heatmap.rows.map(({ date, means }) => date + means.map((mean) => String(mean ?? '·').padStart(4)).join('')),
+    ...heatmap.rows.map(
+      ({ date, means }) => date + means.map((mean) => String(mean ?? '·').padStart(4)).join(''),
+    ),
     block('Hardest hours', heatmap.hardest),
     block('Best hours', heatmap.best),
   ].join('\n');

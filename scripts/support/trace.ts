@@ -17,7 +17,9 @@ export function parseTime(text: string, what: string): { epochMs: number; offset
   const [, local] = ISO_TIME.exec(text) ?? [];
   const epochMs = Date.parse(text);
   if (!local || Number.isNaN(epochMs)) {
-    throw new Error(`${what} is "${text}", not an ISO time with its offset, such as 2026-06-10T08:00:00+01:00.`);
+    throw new Error(
+      `${what} is "${text}", not an ISO time with its offset, such as 2026-06-10T08:00:00+01:00.`,
+    );
   }
   return { epochMs, offsetMinutes: (Date.parse(`${local}Z`) - epochMs) / 60_000 };
 }
@@ -25,7 +27,9 @@ export function parseTime(text: string, what: string): { epochMs: number; offset
 function checkedColumns(file: string, header: string[]): string[] {
   const names = header.map((name) => name.toLowerCase());
   if (names.includes('time') && names.includes('mgdl')) return names;
-  throw new Error(`${file} must start with the comma-separated columns time and mgdl, not "${header.join(',')}".`);
+  throw new Error(
+    `${file} must start with the comma-separated columns time and mgdl, not "${header.join(',')}".`,
+  );
 }
 
 function parseValue(text: string, what: string): number {

@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { PillButton } from '@/components/common/buttons';
+import { Card } from '@/components/common/Card';
+import { Section } from '@/components/common/Section';
+import { Note, Txt } from '@/components/common/Txt';
+import { STORE_NAMES } from '@/components/health/wording';
+import { PreferencesFields } from '@/components/settings/PreferencesFields';
+import { Page } from '@/components/shell/Page';
+import { PageTitle } from '@/components/shell/PageTitle';
+import { connectHealthStore } from '@/lib/state/setupActions';
+import { usePreferences } from '@/lib/state/usePreferences';
+import { storeKind } from '@/lib/state/useProblems';
+
+export default function Setup(): ReactElement {
+  const form = usePreferences();
+  const [busy, setBusy] = useState(false);
+
+  async function connect(): Promise<void> {
+    if (!(await form.saveRange()) || form.hasErrors) return;
+    setBusy(true);
+    await connectHealthStore();
+    setBusy(false);
+  }
+
+  return (
+    <Page>
+      <PageTitle title="Set up" subtitle="You can change all of this later." />
+      <PreferencesFields form={form} onLimitLeft={form.saveRange} />
+      <Section title="Health access">
+        <Card>
+          <Txt>
+            The app reads blood glucose from {STORE_NAMES[storeKind]}, and nothing else. It never writes
+            there.
+          </Txt>
+          {form.hasErrors && (
+            <Note bold colour="alertInk">
+              Check the marked fields above first.
+            </Note>
+          )}
+          <PillButton label="Allow access and import" busy={busy} onPress={connect} />
+        </Card>
+      </Section>
+    </Page>
+  );
+}

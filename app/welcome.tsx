@@ -1,0 +1,20 @@
+import { useState, type ReactElement } from 'react';
+import { PillButton } from '@/components/common/buttons';
+import { TickRow } from '@/components/common/rows';
+import { Introduction } from '@/components/setup/Introduction';
+import { Notice } from '@/components/setup/Notice';
+import { CentredPage } from '@/components/shell/CentredPage';
+import { acceptNotice } from '@/lib/state/setupActions';
+
+export default function Welcome(): ReactElement {
+  const [understood, setUnderstood] = useState(false);
+  return (
+    <CentredPage>
+      <Introduction />
+      <Notice>
+        <TickRow label="I understand" value={understood} onChange={setUnderstood} />
+      </Notice>
+      <PillButton label="Continue" disabled={!understood} onPress={acceptNotice} />
+    </CentredPage>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+import { Row } from '@/components/common/layout';
+import { Note } from '@/components/common/Txt';
+import { useLook } from '@/lib/ui/look';
+import { GAP, TYPE_SCALE, type Colour } from '@/lib/ui/tokens';
+
+interface BarsProps {
+  /** From 0 to 100. Null leaves a gap. */
+  bars: { value: number | null; colour: Colour }[];
+  /** Spread along the bottom, or one under each bar when there are as many. */
+  labels: string[];
+  summary: string;
+  suffix?: string;
+}
+
+const HEIGHT = 120;
+
+/** The library draws its bars this far below the top of its own box. */
+const LIBRARY_OFFSET = 10;
+
+/** A bar chart from 0 to 100 that fills a card's width. */
+export function Bars({ bars, labels, summary, suffix = '' }: BarsProps): ReactElement {
+  const { palette, scale, contentWidth } = useLook();
+  const axisWidth = (suffix ? 44 : 32) * scale;
+  const lineHeight = TYPE_SCALE.small[1] * scale;
+  const width = contentWidth - 2 * GAP.large - axisWidth;
+  const pitch = width / bars.length;
+  const barWidth = Math.min(64, pitch * 0.72);
+  const underEach = labels.length === bars.length;
+  return (
+    <View accessible role="img" aria-label={summary}>
+      <View aria-hidden style={{ marginLeft: axisWidth, marginTop: lineHeight / 2, pointerEvents: 'none' }}>
+        <View style={{ height: HEIGHT + GAP.small }}>
+          {[0, 50, 100].map((level) => (
+            <View
+              key={level}
+              style={{
+                position: 'absolute',
+                top: HEIGHT * (1 - level / 100),
+                width,
+                height: 1,
+                backgroundColor: palette.divider,
+              }}
+            >
+              <Note style={{ position: 'absolute', left: -axisWidth, top: -lineHeight / 2 }}>
+                {level + suffix}
+              </Note>
+            </View>
+          ))}
+          <View style={{ position: 'absolute', top: -LIBRARY_OFFSET, width }}>
+            <BarChart
+              data={bars.map(({ value, colour }) => ({
+                value: value ?? 0,
+                frontColor: value === null ? 'transparent' : palette[colour],
+              }))}
+              maxValue={100}
+              height={HEIGHT}
+              width={width}
+              barWidth={barWidth}
+              spacing={pitch - barWidth}
+              initialSpacing={(pitch - barWidth) / 2}
+              endSpacing={0}
+              barBorderTopLeftRadius={Math.min(8, barWidth / 2)}
+              barBorderTopRightRadius={Math.min(8, barWidth / 2)}
+              minHeight={2}
+              yAxisLabelWidth={0}
+              yAxisThickness={0}
+              xAxisThickness={0}
+              yAxisExtraHeight={0}
+              hideAxesAndRules
+              disablePress
+              disableScroll
+            />
+          </View>
+        </View>
+        <Row spread gap="none" style={{ alignItems: 'flex-start' }}>
+          {labels.map((label) => (
+            <Note key={label} centred style={underEach && { width: pitch }}>
+              {label}
+            </Note>
+          ))}
+        </Row>
+      </View>
+    </View>
+  );
+}

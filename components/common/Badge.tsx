@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useLook } from '@/lib/ui/look';
+import { CORNER, GAP, type Colour } from '@/lib/ui/tokens';
+import { Txt } from './Txt';
+
+export const TONES = {
+  accent: { ink: 'accentInk', wash: 'accentWash' },
+  good: { ink: 'goodInk', wash: 'goodWash' },
+  warn: { ink: 'warnInk', wash: 'warnWash' },
+  alert: { ink: 'alertInk', wash: 'alertWash' },
+  plain: { ink: 'inkMuted', wash: 'sunken' },
+} satisfies Record<string, { ink: Colour; wash: Colour }>;
+
+export type Tone = keyof typeof TONES;
+
+const SHAPE = {
+  borderRadius: CORNER.field,
+  paddingHorizontal: GAP.small,
+  paddingVertical: GAP.hair,
+  maxWidth: '100%',
+} as const;
+
+export function Badge({ tone, text }: { tone: Tone; text: string }): ReactElement {
+  const { ink, wash } = TONES[tone];
+  return (
+    <View style={[SHAPE, { backgroundColor: useLook().palette[wash] }]}>
+      <Txt size="small" bold colour={ink}>
+        {text}
+      </Txt>
+    </View>
+  );
+}

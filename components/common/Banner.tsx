@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useLook } from '@/lib/ui/look';
+import { GAP } from '@/lib/ui/tokens';
+import { TONES, type Tone } from './Badge';
+import { TextButton } from './buttons';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Column, FILL, Row } from './layout';
+import { Txt } from './Txt';
+
+interface BannerProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  text: string;
+  actions?: { label: string; onPress(): void }[];
+}
+
+export function Banner({ tone, icon, title, text, actions = [] }: BannerProps): ReactElement {
+  const { ink, wash } = TONES[tone];
+  const { cramped } = useLook();
+  return (
+    <Card
+      role="status"
+      aria-live="polite"
+      fill={wash}
+      style={actions.length > 0 && { paddingBottom: GAP.tight }}
+    >
+      <Row gap="medium" style={{ alignItems: 'flex-start' }}>
+        {!cramped && <Icon name={icon} colour={ink} />}
+        <Column gap="hair" style={FILL}>
+          <Txt bold colour={ink}>
+            {title}
+          </Txt>
+          <Txt size="small">{text}</Txt>
+          <Row wrap gap="wide" style={{ rowGap: 0 }}>
+            {actions.map((action) => (
+              <TextButton key={action.label} colour={ink} {...action} />
+            ))}
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

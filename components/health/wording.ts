@@ -1,0 +1,143 @@
+export const STORE_NAMES = { appleHealth: 'Apple Health', healthConnect: 'Health Connect' };
+
+export type StoreKind = keyof typeof STORE_NAMES;
+
+export type Remedy = 'openSettings' | 'install' | 'update' | 'retry' | 'help';
+
+export const REMEDY_LABELS: Record<Remedy, string> = {
+  openSettings: 'Open Settings',
+  install: 'Get Health Connect',
+  update: 'Update Health Connect',
+  retry: 'Try again',
+  help: 'Get help',
+};
+
+export interface Wording {
+  title: string;
+  text: string;
+  remedies: Remedy[];
+}
+
+export type Problem = keyof ReturnType<typeof wordingsFor>;
+
+/** Every state that stands between the user and fresh readings, with its next step. */
+function wordingsFor(kind: StoreKind) {
+  const store = STORE_NAMES[kind];
+  const onIphone = kind === 'appleHealth';
+  const noRecentData = 'No recent data from your CGM';
+  return {
+    denied: {
+      title: onIphone ? 'Health access seems to be off' : 'Health access is off',
+      text: `${store} is not sharing glucose with this app, so no new readings arrive. What is stored stays here to read.`,
+      remedies: ['openSettings', 'retry', 'help'],
+    },
+    missing: {
+      title: `${store} is not available`,
+      text: onIphone
+        ? 'This device has no health store, and the app has no other way to your readings.'
+        : 'The app gets your readings from Health Connect, which needs Android 9 or later.',
+      remedies: onIphone ? ['retry'] : ['install', 'retry'],
+    },
+    outdated: {
+      title: 'Health Connect needs installing or updating',
+      text: 'Get the latest version from Google Play, then come back here.',
+      remedies: ['update', 'retry'],
+    },
+    locked: {
+      title: `${store} was locked`,
+      text: 'It opens a moment after you unlock the phone.',
+      remedies: ['retry'],
+    },
+    rateLimited: {
+      title: `${store} is busy`,
+      text: 'It limits how often apps may read. Try again in a few minutes.',
+      remedies: ['retry'],
+    },
+    timedOut: {
+      title: `${store} did not answer`,
+      text: 'Nothing is lost. The next sync picks up from here.',
+      remedies: ['retry'],
+    },
+    failed: {
+      title: `${store} could not be read`,
+      text: 'Nothing is lost. The next sync picks up from here.',
+      remedies: ['retry'],
+    },
+    tooLarge: {
+      title: 'One week had too many samples',
+      text: `It was left out, and the rest were kept. Look in ${store} for an app that writes the same readings over and over, then use Re-sync in Settings.`,
+      remedies: ['help'],
+    },
+    full: {
+      title: 'The phone’s storage is full',
+      text: 'New readings cannot be saved, but nothing stored is lost. Free some space, then try again.',
+      remedies: ['retry'],
+    },
+    unreadable: {
+      title: 'Your stored data could not be read',
+      text: 'Nothing has been deleted. Try again, or restart the phone. If that does not help, “Delete all data” starts afresh.',
+      remedies: ['retry'],
+    },
+    newer: {
+      title: 'Your data is from a newer version',
+      text: 'Update the app to open it. Nothing has been deleted.',
+      remedies: ['retry'],
+    },
+    empty: {
+      title: noRecentData,
+      text: `${store} has no glucose readings from the last 30 days. Your CGM’s app has to be set to write them there.`,
+      remedies: ['help'],
+    },
+    stopped: {
+      title: noRecentData,
+      text: `Check that your CGM’s app is running and still shares glucose with ${store}.`,
+      remedies: ['help'],
+    },
+    delayed: {
+      title: 'Dexcom readings arrive 3 hours late',
+      text: `That is how Dexcom shares with ${store}. Nothing is lost.`,
+      remedies: [],
+    },
+  } satisfies Record<string, Wording>;
+}
+
+export function wordingFor(problem: Problem, kind: StoreKind): Wording {
+  return wordingsFor(kind)[problem];
+}
+
+export const ACCESS_STEPS: Record<StoreKind, string> = {
+  appleHealth:
+    'In Settings, go to Privacy & Security, then Health, choose this app and turn on Blood Glucose.',
+  healthConnect: 'In Health Connect, go to App permissions, choose this app and allow Blood glucose.',
+};
+
+export const WRITER_HELP: Record<StoreKind, { title: string; text: string }[]> = {
+  appleHealth: [
+    {
+      title: 'Dexcom',
+      text: 'In the Dexcom app, open Connections and turn on Apple Health. Readings arrive 3 hours late.',
+    },
+    {
+      title: 'FreeStyle Libre',
+      text: 'Abbott’s apps do not appear to write to Apple Health. People use a bridge app such as xDrip4iOS, with its Apple Health option on.',
+    },
+    {
+      title: 'Loop and other apps',
+      text: 'Any app that writes blood glucose to Apple Health works. A reading written twice counts once.',
+    },
+  ],
+  healthConnect: [
+    {
+      title: 'Dexcom',
+      text: 'In the Dexcom app, open Connections and turn on Health Connect. Readings can arrive 3 hours late.',
+    },
+    {
+      title: 'FreeStyle Libre',
+      text: 'Abbott’s apps do not appear to write to Health Connect. People use a bridge app such as Juggluco, xDrip+ or GlucoDataHandler, with its Health Connect option on.',
+    },
+    {
+      title: 'Other apps',
+      text: 'Any app that writes blood glucose to Health Connect works. A reading written twice counts once.',
+    },
+  ],
+};

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { TONES, type Tone } from '@/components/common/Badge';
+import { Banner } from '@/components/common/Banner';
+import { TappableCard } from '@/components/common/Card';
+import { useFormats } from '@/components/common/formats';
+import { Icon } from '@/components/common/Icon';
+import { Pair, Row } from '@/components/common/layout';
+import { Txt } from '@/components/common/Txt';
+import type { Heatmap } from '@/lib/glucose/heatmap';
+import { GAP } from '@/lib/ui/tokens';
+import { blockText, hoursText } from './wording';
+
+export type BlockName = 'hardest' | 'best';
+
+interface BlockBannersProps {
+  heatmap: Heatmap;
+  marked: BlockName | null;
+  onMark(name: BlockName | null): void;
+}
+
+const LOOKS: Record<BlockName, { title: string; tone: Tone }> = {
+  hardest: { title: 'Hardest hours', tone: 'warn' },
+  best: { title: 'Best hours', tone: 'good' },
+};
+
+export function BlockBanners({
+  heatmap: { hardest, best },
+  marked,
+  onMark,
+}: BlockBannersProps): ReactElement {
+  const formats = useFormats();
+  if (!hardest || !best) {
+    return (
+      <Banner
+        tone="plain"
+        icon="hourglass-outline"
+        title="Not enough readings in these days"
+        text="Your hardest and best hours show once there are two full hours to compare."
+      />
+    );
+  }
+  if (hardest === best) {
+    return (
+      <Banner
+        tone="accent"
+        icon="swap-horizontal"
+        title="No hours stand out"
+        text={`Every 2-hour block was ${blockText(best)}.`}
+      />
+    );
+  }
+  const banner = (name: BlockName): ReactElement => {
+    const block = { hardest, best }[name];
+    const { title, tone } = LOOKS[name];
+    const hours = hoursText(block.hour, 2, formats);
+    const chosen = marked === name;
+    return (
+      <TappableCard
+        tick
+        role="checkbox"
+        aria-checked={chosen}
+        label={`${title}: ${hours}, ${blockText(block)}. Mark them in the grid`}
+        fill={TONES[tone].wash}
+        style={{ flexGrow: 1, gap: GAP.hair }}
+        onPress={() => onMark(chosen ? null : name)}
+      >
+        <Row spread gap="none">
+          <Txt size="small" bold colour={TONES[tone].ink}>
+            {title}
+          </Txt>
+          <Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} colour={TONES[tone].ink} size={18} />
+        </Row>
+        <Txt bold>{hours}</Txt>
+        <Txt size="small">{blockText(block)}</Txt>
+      </TappableCard>
+    );
+  };
+  return (
+    <Pair>
+      {banner('hardest')}
+      {banner('best')}
+    </Pair>
+  );
+}

@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/common/Card';
+import { useFormats } from '@/components/common/formats';
+import { Column } from '@/components/common/layout';
+import { Legend } from '@/components/common/Legend';
+import { Note } from '@/components/common/Txt';
+import type { DayNumber } from '@/lib/format/dates';
+import type { HeatRow } from '@/lib/glucose/heatmap';
+import { SPIKE_MGDL, type TargetRange } from '@/lib/glucose/tally';
+import { useLook } from '@/lib/ui/look';
+import { TYPE_SCALE } from '@/lib/ui/tokens';
+import { CELL_GAP, geometryFor, GRID_PADDING } from './geometry';
+import { GridRow } from './GridRow';
+import { Mark } from './Mark';
+import type { CellPlace } from './useCellPicker';
+
+interface GridProps {
+  /** Oldest first. The newest is drawn on top. */
+  rows: HeatRow[];
+  range: TargetRange;
+  picked: CellPlace | null;
+  /** The first hour of the 2-hour block to mark. */
+  markedHour: number | null;
+  onPick(date: DayNumber, hour: number): void;
+}
+
+function GridLegend({ range: { lowMgdl, highMgdl } }: Pick<GridProps, 'range'>): ReactElement {
+  const { glucose, range, unitLabel } = useFormats();
+  const { palette } = useLook();
+  const veryHigh = Math.max(highMgdl, SPIKE_MGDL);
+  return (
+    <Column gap="tight" style={{ paddingHorizontal: GRID_PADDING }}>
+      <Legend
+        items={[
+          {
+            label: `Under ${glucose(lowMgdl)}`,
+            colour: 'low',
+            mark: <Mark points="down" colour={palette.markOnDark} />,
+          },
+          { label: range(lowMgdl, highMgdl), colour: 'inRange' },
+          ...(highMgdl < SPIKE_MGDL ? [{ label: `Over ${glucose(highMgdl)}`, colour: 'high' as const }] : []),
+          {
+            label: `Over ${glucose(veryHigh)}`,
+            colour: 'veryHigh',
+            mark: <Mark points="up" colour={palette.markOnDark} />,
+          },
+          { label: 'No data', colour: 'noData' },
+          { label: 'A low in that hour', colour: 'card', mark: <Mark points="down" colour={palette.ink} /> },
+        ]}
+      />
+      <Note>Hourly means in {unitLabel}. Weekends are shaded. Tap an hour for its figures.</Note>
+    </Column>
+  );
+}
+
+/** The outlines lie over the rows, so that picking a cell redraws none of them. */
+export function Grid({ rows, range, picked, markedHour, onPick }: GridProps): ReactElement {
+  const look = useLook();
+  const formats = useFormats();
+  const { labelWidth, column, row } = geometryFor(look);
+  const leftOf = (hour: number): number => GRID_PADDING + labelWidth + hour * column;
+  const outline = (hour: number, hours: number, top: number, height: number): ReactElement => (
+    <View
+      key={`${hour} ${height}`}
+      testID="heatmap-outline"
+      style={{
+        position: 'absolute',
+        pointerEvents: 'none',
+        left: leftOf(hour) - 2,
+        width: hours * column - CELL_GAP + 4,
+        top,
+        height,
+        borderWidth: 2,
+        borderRadius: 5,
+        borderColor: look.palette.ink,
+      }}
+    />
+  );
+  const marked =
+    markedHour === null
+      ? []
+      : markedHour === 23
+        ? [
+            [23, 1],
+            [0, 1],
+          ]
+        : [[markedHour, 2]];
+  return (
+    <Card style={{ paddingHorizontal: 0 }}>
+      <View aria-hidden style={{ height: TYPE_SCALE.small[1] * look.scale, marginBottom: -6 }}>
+        {(6 * column > 48 * look.scale ? [0, 6, 12, 18] : [0, 12]).map((hour) => (
+          <Note key={hour} style={{ position: 'absolute', left: leftOf(hour) }}>
+            {formats.time(hour * 60)}
+          </Note>
+        ))}
+      </View>
+      <View>
+        {[...rows].reverse().map((heatRow) => (
+          <GridRow key={heatRow.date} row={heatRow} onPick={onPick} />
+        ))}
+        {marked.map(([hour, hours]) => outline(hour, hours, -1, rows.length * row + 2))}
+        {picked && outline(picked.hour, 1, (rows[rows.length - 1].date - picked.date) * row, row)}
+      </View>
+      <GridLegend range={range} />
+    </Card>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { Message } from '@/components/common/Message';
+import { MIN_USABLE_DAYS } from '@/lib/glucose/history';
+import { MIN_EFFECT_POINTS } from '@/lib/glucose/insights/compare';
+
+export function NoInsights({ usableDays }: { usableDays: number }): ReactElement {
+  if (usableDays < MIN_USABLE_DAYS) {
+    const text = `Patterns need at least ${MIN_USABLE_DAYS} usable days of readings, and you have ${usableDays} so far.`;
+    return <Message icon="hourglass-outline" title="No insights yet" text={text} />;
+  }
+  return (
+    <Message
+      icon="bulb-outline"
+      title="No patterns to show right now"
+      text={`A pattern shows when time in range differs by ${MIN_EFFECT_POINTS} points or more between two groups of at least 4 days. For the daily questions, it takes 3 days of yes and 3 of no.`}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { memo, type ReactElement } from 'react';
+import { Bars } from '@/components/charts/Bars';
+import { Card } from '@/components/common/Card';
+import { Row } from '@/components/common/layout';
+import { Legend } from '@/components/common/Legend';
+import { Heading, Note } from '@/components/common/Txt';
+import { formatDate } from '@/lib/format/dates';
+import { plural } from '@/lib/format/numbers';
+import type { ScoreTrend } from '@/lib/glucose/score';
+
+const COLOURS = { weekday: 'accent', weekend: 'weekendBar' } as const;
+
+export const TrendCard = memo(function TrendCard({
+  trend: { days, average },
+}: {
+  trend: ScoreTrend;
+}): ReactElement {
+  const scores = days.flatMap(({ score }) => score ?? []);
+  return (
+    <Card>
+      <Row wrap spread style={{ rowGap: 0 }}>
+        <Heading>Last 30 days</Heading>
+        {average !== null && <Note>Average {average}</Note>}
+      </Row>
+      {average === null ? (
+        <Note>The trend starts with your first full day of readings.</Note>
+      ) : (
+        <>
+          <Bars
+            bars={days.map(({ score, dayType }) => ({ value: score, colour: COLOURS[dayType] }))}
+            labels={[days[0], days[days.length - 1]].map(({ date }) => formatDate(date, 'short'))}
+            summary={`Daily scores: ${plural(scores.length, 'day')} scored, from ${Math.min(...scores)} to ${Math.max(...scores)}, average ${average}.`}
+          />
+          <Legend
+            items={[
+              { label: 'Weekday', colour: COLOURS.weekday },
+              { label: 'Weekend', colour: COLOURS.weekend },
+            ]}
+          />
+        </>
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/common/Banner';
+import { Card } from '@/components/common/Card';
+import { ToggleRow } from '@/components/common/rows';
+import { Section } from '@/components/common/Section';
+import { TimeBox } from '@/components/common/TimeBox';
+import type { Settings } from '@/lib/glucose/settings';
+
+interface NotificationFieldsProps {
+  settings: Settings;
+  allowed: boolean;
+  onChange(change: Partial<Settings>): void;
+  onOpenSettings(): void;
+}
+
+export function NotificationFields({
+  settings,
+  allowed,
+  onChange,
+  onOpenSettings,
+}: NotificationFieldsProps): ReactElement {
+  return (
+    <Section title="Report and notifications">
+      <Card>
+        <TimeBox
+          label="Morning report time"
+          hint={settings.reportTimeChosen ? undefined : 'It follows your weekday wake time until you set it.'}
+          value={settings.reportTime}
+          onChange={(reportTime) => onChange({ reportTime })}
+        />
+        <ToggleRow
+          label="Report notification"
+          detail="Each day at the report time"
+          value={settings.notifyReport}
+          onChange={(notifyReport) => onChange({ notifyReport })}
+        />
+        <ToggleRow
+          label="Insight notifications"
+          detail="When a clear new pattern shows"
+          value={settings.notifyInsights}
+          onChange={(notifyInsights) => onChange({ notifyInsights })}
+        />
+      </Card>
+      {!allowed && (settings.notifyReport || settings.notifyInsights) && (
+        <Banner
+          tone="warn"
+          icon="notifications-off-outline"
+          title="Notifications are off for this app"
+          text="Your report and insights still appear when you open it."
+          actions={[{ label: 'Open Settings', onPress: onOpenSettings }]}
+        />
+      )}
+    </Section>
+  );
+}

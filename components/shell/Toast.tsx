@@ -1,0 +1,54 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TextButton } from '@/components/common/buttons';
+import { FILL, Row } from '@/components/common/layout';
+import { Txt } from '@/components/common/Txt';
+import { stylesFor } from '@/lib/ui/look';
+import { CONTROL_HEIGHT, CORNER, GAP } from '@/lib/ui/tokens';
+
+interface ToastProps {
+  toast: { text: string; undo?(): void };
+  /** Must keep its identity, or the toast would never time out. */
+  onDone(): void;
+}
+
+const SHOWN_MS = 7000;
+const ABOVE_TAB_BAR = 80;
+
+const useStyles = stylesFor(({ palette }) => ({
+  toast: {
+    position: 'absolute',
+    left: GAP.large,
+    right: GAP.large,
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: GAP.large,
+    paddingVertical: GAP.tight,
+    borderRadius: CORNER.field,
+    backgroundColor: palette.toast,
+  },
+}));
+
+export function Toast({ toast, onDone }: ToastProps): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(onDone, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast, onDone]);
+  const undo = (): void => {
+    onDone();
+    toast.undo?.();
+  };
+  return (
+    <Row
+      role="status"
+      gap="medium"
+      style={[useStyles().toast, { bottom: useSafeAreaInsets().bottom + ABOVE_TAB_BAR }]}
+    >
+      <Txt colour="onToast" style={FILL}>
+        {toast.text}
+      </Txt>
+      {toast.undo && <TextButton label="Undo" colour="toastAction" onPress={undo} />}
+    </Row>
+  );
+}

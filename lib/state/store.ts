@@ -1,0 +1,74 @@
+import { useSyncExternalStore } from 'react';
+import { phoneClock, uses24HourClock } from '@/lib/device/clock';
+import { DEFAULT_SETTINGS, type Settings } from '@/lib/glucose/settings';
+import type { HealthFailure } from '@/lib/health/types';
+import type { Snapshot } from '@/lib/storage/snapshot';
+import type { StorageFailure } from '@/lib/storage/types';
+import type { ImportProgress } from '@/lib/sync/types';
+
+export interface ToastMessage {
+  text: string;
+  undo?(): void;
+}
+
+export interface AppState {
+  /** False until the settings and, after setup, the snapshot have been read. */
+  loaded: boolean;
+  settings: Settings;
+  snapshot: Snapshot | null;
+  /** Moves on with each minute and each sync. */
+  now: number;
+  hour24: boolean;
+  syncing: boolean;
+  progress: ImportProgress | null;
+  healthFailure: HealthFailure | null;
+  storageFailure: StorageFailure | null;
+  notificationsAllowed: boolean;
+  toast: ToastMessage | null;
+}
+
+export function initialState(): AppState {
+  return {
+    loaded: false,
+    settings: DEFAULT_SETTINGS,
+    snapshot: null,
+    now: phoneClock.now(),
+    hour24: uses24HourClock(),
+    syncing: false,
+    progress: null,
+    healthFailure: null,
+    storageFailure: null,
+    notificationsAllowed: true,
+    toast: null,
+  };
+}
+
+let state = initialState();
+const listeners = new Set<() => void>();
+
+export function getState(): AppState {
+  return state;
+}
+
+export function setState(change: Partial<AppState>): void {
+  state = { ...state, ...change };
+  listeners.forEach((listener) => listener());
+}
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** `select` must return a part of the state as it is, or a primitive. */
+export function useAppState<T>(select: (state: AppState) => T): T {
+  return useSyncExternalStore(subscribe, () => select(state));
+}
+
+export function showToast(toast: ToastMessage): void {
+  setState({ toast });
+}
+
+export function hideToast(): void {
+  setState({ toast: null });
+}

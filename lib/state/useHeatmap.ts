@@ -1,0 +1,12 @@
+import { useMemo } from 'react';
+import { heatmapOf, type Heatmap, type HeatmapSpan } from '@/lib/glucose/heatmap';
+import type { TargetRange } from '@/lib/glucose/tally';
+import { useAppState } from './store';
+import { useSnapshot } from './useSnapshot';
+
+export function useHeatmap(): { heatmap: Heatmap; days: HeatmapSpan; range: TargetRange } {
+  const { history, today } = useSnapshot();
+  const days = useAppState((state) => state.settings.heatmapDays);
+  const heatmap = useMemo(() => heatmapOf(history, today, days), [history, today, days]);
+  return { heatmap, days, range: history.rules };
+}
