@@ -47,7 +47,10 @@ function Banners(): ReactElement {
     <>
       <ProblemBanner {...remedies} problem={syncProblem} />
       {/* With access off, that is why there is no recent data. */}
-      <ProblemBanner {...remedies} problem={syncProblem === 'denied' ? null : feedProblem} />
+      <ProblemBanner
+        {...remedies}
+        problem={syncProblem === 'denied' || feedProblem === 'delayed' ? null : feedProblem}
+      />
     </>
   );
 }
@@ -57,6 +60,8 @@ export default function Today(): ReactElement {
   const outlook = useOutlook();
   const { insights } = useInsights();
   const { days } = useQuestions();
+  // Everyday for Dexcom users, so it stands by the reading and not at the top.
+  const delayed = useFeedProblem() === 'delayed';
   const { today, learnedDays, staleSince } = view;
   return (
     <Page aboveTabs refreshControl={usePullToSync(refresh)}>
@@ -80,6 +85,7 @@ export default function Today(): ReactElement {
       {learnedDays === null && <ForecastStrip windows={view.windows} />}
       {outlook && !view.runningNight && <OutlookCard outlook={outlook} />}
       <NowCards latest={view.latest} score={view.score} onOpenScore={() => router.navigate('/score')} />
+      {delayed && <ProblemBanner {...remedies} problem="delayed" />}
       <ChartCard title="The shape of your day" plot={view.plot} range={view.range} />
       {insights.length > 0 && (
         <Section title="Insights">

@@ -17,9 +17,6 @@ interface BarsProps {
 
 const HEIGHT = 120;
 
-/** The library draws its bars this far below the top of its own box. */
-const LIBRARY_OFFSET = 10;
-
 /** A bar chart from 0 to 100 that fills a card's width. */
 export function Bars({ bars, labels, summary, suffix = '' }: BarsProps): ReactElement {
   const { palette, scale, contentWidth } = useLook();
@@ -49,7 +46,7 @@ export function Bars({ bars, labels, summary, suffix = '' }: BarsProps): ReactEl
               </Note>
             </View>
           ))}
-          <View style={{ position: 'absolute', top: -LIBRARY_OFFSET, width }}>
+          <View style={{ position: 'absolute', left: (pitch - barWidth) / 2, width }}>
             <BarChart
               data={bars.map(({ value, colour }) => ({
                 value: value ?? 0,
@@ -60,7 +57,7 @@ export function Bars({ bars, labels, summary, suffix = '' }: BarsProps): ReactEl
               width={width}
               barWidth={barWidth}
               spacing={pitch - barWidth}
-              initialSpacing={(pitch - barWidth) / 2}
+              initialSpacing={0}
               endSpacing={0}
               barBorderTopLeftRadius={Math.min(8, barWidth / 2)}
               barBorderTopRightRadius={Math.min(8, barWidth / 2)}

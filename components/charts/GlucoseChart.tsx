@@ -39,12 +39,13 @@ export const GlucoseChart = memo(function GlucoseChart({ plot, range }: GlucoseC
   const width = contentWidth - 2 * GAP.large - axisWidth;
   const height = 150 + 40 * scale;
   const lineHeight = TYPE_SCALE.small[1] * scale;
-  const tickWidth = 50 * scale;
+  const tickWidth = 46 * scale;
   const extent = extentOf(plot, range);
   const x = (time: number): number => ((time - span.start) / (span.end - span.start)) * width;
   const y = (mgdl: number): number =>
     ((extent.max - clampForDisplay(mgdl)) / (extent.max - extent.min)) * height;
-  const tickLeft = (time: number): number => Math.min(width - tickWidth, x(time) - tickWidth / 2);
+  // The last label may reach into the card's padding.
+  const tickLeft = (time: number): number => Math.min(width + GAP.large - tickWidth, x(time) - tickWidth / 2);
 
   const levels = [
     range.lowMgdl,

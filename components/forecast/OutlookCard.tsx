@@ -14,10 +14,15 @@ export function OutlookCard({
   detailed?: boolean;
 }): ReactElement {
   const formats = useFormats();
+  const { start, figures } = outlookText(outlook, formats);
   return (
     <Card fill="accentWash" style={{ gap: GAP.tight }}>
       <Overline colour="accentInk">Outlook to {formats.time(outlook.until)}</Overline>
-      <Txt bold>{outlookText(outlook, formats)}</Txt>
+      <Txt>
+        {start}
+        {'\n'}
+        <Txt bold>{figures}</Txt>
+      </Txt>
       {detailed && <Txt>{spikeChanceText(outlook, formats)}</Txt>}
       <Note>
         {detailed

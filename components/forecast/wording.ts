@@ -25,7 +25,7 @@ export function lowsText({ lowDays, basisDays }: ShownForecast): string {
 }
 
 export function inRangeText(share: number): string {
-  return `${formatPercent(share)} in range`;
+  return `${formatPercent(share)}\u00a0in\u00a0range`;
 }
 
 export function basisText({ early, basisDays }: ShownForecast): string {
@@ -68,9 +68,12 @@ function roughly(share: number): string {
   return percent === 100 ? 'over 95%' : `about ${percent}%`;
 }
 
-export function outlookText(outlook: CurrentOutlook, formats: Formats): string {
+export function outlookText(outlook: CurrentOutlook, formats: Formats): { start: string; figures: string } {
   const start = `From your ${formats.time(outlook.readingTime)} reading of ${formats.glucose(outlook.readingMgdl)}`;
-  return `${start}: ${formats.range(outlook.p25, outlook.p75)}, ${roughly(outlook.tirEstimate)} in range`;
+  return {
+    start: `${start}:`,
+    figures: `${formats.range(outlook.p25, outlook.p75)}, ${roughly(outlook.tirEstimate)} in range`,
+  };
 }
 
 export function spikeChanceText({ spikeChance }: CurrentOutlook, formats: Formats): string {

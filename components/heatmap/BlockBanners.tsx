@@ -51,7 +51,8 @@ export function BlockBanners({
   }
   const banner = (name: BlockName): ReactElement => {
     const block = { hardest, best }[name];
-    const { title, tone } = LOOKS[name];
+    const { title } = LOOKS[name];
+    const tone = name === 'hardest' && block.cause === 'lows' ? 'alert' : LOOKS[name].tone;
     const hours = hoursText(block.hour, 2, formats);
     const chosen = marked === name;
     return (

@@ -16,7 +16,7 @@ function partText(part: DayPart, formats: Formats): string {
 export function costText({ biggestCost }: ScoreExplanation, formats: Formats): string {
   if (!biggestCost) return 'Full points: steady and in range.';
   const cause = { highs: 'Highs', lows: 'Lows', swings: 'Swings' }[biggestCost.cause];
-  return `${cause} cost the most points, above all ${partText(biggestCost.part, formats)}.`;
+  return `${cause} cost the most points, especially ${partText(biggestCost.part, formats)}.`;
 }
 
 export function usualText({ score, usual }: ScoreExplanation, final: boolean): string | null {
@@ -31,7 +31,7 @@ export function usualText({ score, usual }: ScoreExplanation, final: boolean): s
 }
 
 export function lowsText({ lows, minutesBelow }: ScoreContext): string | null {
-  return lows > 0 ? `${plural(lows, 'low')}, with ${formatDuration(minutesBelow)} below range in all.` : null;
+  return lows > 0 ? `${plural(lows, 'low')}, ${formatDuration(minutesBelow)} below range.` : null;
 }
 
 /** Rounded down, so that a day just short of enough never reads as 70%. */

@@ -24,7 +24,7 @@ export function NotificationFields({
       <Card>
         <TimeBox
           label="Morning report time"
-          hint={settings.reportTimeChosen ? undefined : 'It follows your weekday wake time until you set it.'}
+          hint={settings.reportTimeChosen ? undefined : 'Follows your weekday wake time until set.'}
           value={settings.reportTime}
           onChange={(reportTime) => onChange({ reportTime })}
         />

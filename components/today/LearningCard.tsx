@@ -7,7 +7,7 @@ import { MIN_USABLE_DAYS } from '@/lib/glucose/history';
 export function LearningCard({ days }: { days: number }): ReactElement {
   return (
     <Card>
-      <Heading size="lead">{`Learning your patterns: ${days} of ${MIN_USABLE_DAYS} days`}</Heading>
+      <Heading>{`Learning your patterns: ${days} of ${MIN_USABLE_DAYS} days`}</Heading>
       <Meter share={days / MIN_USABLE_DAYS} />
       <Note>
         A day counts once it is over, if readings cover 70% of it. The heatmap and your scores fill in

@@ -1,7 +1,7 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { glucosePlaceholder } from '@/lib/format/glucose';
 import { formatPercent, plural } from '@/lib/format/numbers';
-import { capitalise, decapitalise, listOf } from '@/lib/format/words';
+import { capitalise, decapitalise } from '@/lib/format/words';
 import type { DayType } from './calendar';
 import { hasLowsMarker, type WindowForecast } from './forecast';
 import { MIN_USABLE_DAYS } from './history';
@@ -55,9 +55,8 @@ function hardestClause(hardest: WindowForecast, subject: string): string {
 function lowsClause(marked: readonly WindowForecast[]): string | null {
   const most = greatest(marked, ({ lowDays, basisDays }) => lowDays / basisDays);
   if (!most) return null;
-  const others = marked.filter((other) => other !== most).map(({ window }) => WINDOW_WORDS[window].during);
-  const also = others.length > 0 ? ` (often ${listOf(others)} too)` : '';
-  return `lows came ${WINDOW_WORDS[most.window].during} on ${outOfBasis(most.lowDays, most)}${also}`;
+  const when = `${marked.length > 1 ? 'most often ' : ''}${WINDOW_WORDS[most.window].during}`;
+  return `lows came ${when}, on ${most.lowDays} of ${plural(most.basisDays, 'day')}`;
 }
 
 function closingSentence({ topInsight, yesterdayScore }: ReportFacts): string | null {
@@ -80,10 +79,8 @@ function forecastText(forecasts: readonly WindowForecast[]): {
     others.filter((other) => !hasLowsMarker(other)),
     ({ tirEstimate }) => tirEstimate,
   );
-  const bestClause = best
-    ? `${best.window} looks ${best.tirEstimate >= CALM_TIR ? 'calmest' : 'best'}, at ${formatPercent(best.tirEstimate)} in range`
-    : null;
-  const second = sentence(bestClause, lowsClause(marked));
+  const bestClause = best && `${best.window} looks ${best.tirEstimate >= CALM_TIR ? 'calmest' : 'best'}`;
+  const second = sentence([bestClause, lowsClause(marked)].filter(Boolean).join(', while '));
   const quiet = forecasts.every(
     ({ spikeRisk, tirEstimate }) => spikeRisk === 'low' && tirEstimate >= CALM_TIR,
   );
@@ -92,7 +89,7 @@ function forecastText(forecasts: readonly WindowForecast[]): {
     return { headline, sentences: [sentence(hardestClause(hardest, 'it')), second] };
   }
   const first = forecasts.some(({ spikeDays }) => spikeDays > 0)
-    ? hardestClause(hardest, `spikes were rare: even ${hardest.window}, the hardest part,`)
+    ? hardestClause(hardest, `spikes were rare: even ${hardest.window}`)
     : `no part of the day went above ${SPIKE} on days like this`;
   return {
     headline: marked.length > 0 ? 'Few spikes, but some lows on days like this' : 'Today looks calm',

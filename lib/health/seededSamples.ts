@@ -19,7 +19,7 @@ export interface SeedOptions {
   everyMinutes?: number;
 }
 
-const BASE_MGDL = 112;
+const BASE_MGDL = 120;
 
 /** A repeatable number from 0 to 1 for each pair of integers. */
 function chance(a: number, b: number): number {
@@ -41,8 +41,8 @@ function planDay(seed: number, midnight: Date): DayPlan {
   const bumps = weekend
     ? [bump(1, -20, 50, 150), bump(8.8, 100, 190, 80), bump(14, 20, 90, 60), bump(19.5, 70, 190, 95)]
     : [bump(1, -25, 35, 150), bump(7.5, 30, 105, 50), bump(12.3, 40, 150, 55), bump(18.3, 70, 200, 80)];
-  if (between(0, 1) < 0.35) bumps.push(bump(15.6, -95, -60, 45));
-  if (between(0, 1) < 0.15) bumps.push(bump(3, -80, -55, 50));
+  if (between(0, 1) < 0.35) bumps.push(bump(15.6, -80, -55, 45));
+  if (between(0, 1) < 0.15) bumps.push(bump(3, -75, -50, 50));
   const gapStart = between(0, 1260);
   return { bumps, gap: between(0, 1) < 0.15 ? { from: gapStart, to: gapStart + between(40, 150) } : null };
 }
@@ -54,11 +54,11 @@ function effectOf(bumps: readonly Bump[], minute: number): number {
   }, 0);
 }
 
-/** Slow drift that passes through a random level every half hour. */
-function driftAt(seed: number, epochMinute: number): number {
-  const step = Math.floor(epochMinute / 30);
-  const progress = epochMinute / 30 - step;
-  return 24 * (chance(seed, step) * (1 - progress) + chance(seed, step + 1) * progress - 0.5);
+/** Passes through a random level from −1 to 1 once in each period. */
+function driftAt(seed: number, epochMinute: number, periodMinutes: number): number {
+  const step = Math.floor(epochMinute / periodMinutes);
+  const progress = epochMinute / periodMinutes - step;
+  return 2 * (chance(seed, step) * (1 - progress) + chance(seed, step + 1) * progress - 0.5);
 }
 
 /**
@@ -80,11 +80,14 @@ export function seededSamples({ from, to, seed = 1, everyMinutes = 5 }: SeedOpti
     const { bumps, gap } = plans.today;
     if (gap && minute >= gap.from && minute < gap.to) continue;
     const meals = effectOf(bumps, minute) + effectOf(plans.yesterday.bumps, minute + 1440);
-    const noise = driftAt(seed, at / 60_000) + 4 * (chance(-seed, at / 60_000) - 0.5);
+    const noise =
+      32 * driftAt(seed, at / 60_000, 200) +
+      10 * driftAt(seed, at / 60_000, 30) +
+      2 * driftAt(seed, at / 60_000, 1);
     samples.push({
       id: `sample-${seed}-${at}`,
       timestamp: time.toISOString(),
-      valueMgdl: Math.max(39, Math.round(BASE_MGDL + meals + noise)),
+      valueMgdl: Math.max(48, Math.round(BASE_MGDL + meals + noise)),
       source: 'Sample CGM',
     });
   }

@@ -28,7 +28,7 @@ export function LookProvider({
   const look = useMemo((): Look => {
     const scale = Math.min(MAX_TEXT_SCALE, Math.max(1, textScale) * (largerText ? LARGER_TEXT_SCALE : 1));
     const palette = PALETTES[`${dark ? 'dark' : 'light'}${largerText ? 'Strong' : ''}`];
-    return { palette, dark, scale, contentWidth: width - 2 * GAP.large, cramped: width / scale < 315 };
+    return { palette, dark, scale, contentWidth: width - 2 * GAP.large, cramped: width / scale < 335 };
   }, [dark, textScale, width, largerText]);
   return <LookContext value={look}>{children}</LookContext>;
 }

@@ -32,7 +32,7 @@ const light = {
 
   bandOuter: '#DDECE8',
   bandInner: '#A5CDC4',
-  weekendBar: '#5FA394',
+  weekendBar: '#579C8D',
   sun: '#B26E0B',
   cloud: '#566B7A',
   storm: '#4B4A86',

@@ -52,7 +52,7 @@ export function longTrendIn(
     type: 'longTrend',
     window,
     subject: '',
-    title: `${name} have been in range less often for four weeks`,
+    title: `${name} have trailed the rest of the day for four weeks`,
     detail: `Time in range was ${formatPercent(own.tir)} over ${days.length} days, and ${formatPercent(others.tir)} for the rest of those days.`,
     effectSize,
     priority: priorityOf(effectSize, days.length),

@@ -1,0 +1,36 @@
+import { expect, it } from 'vitest';
+import { historyOf, TODAY, wall } from '@/tests/support/fixtures';
+import { plotOver } from './band';
+
+const DINNER = { start: wall(TODAY, 17), end: wall(TODAY, 21) };
+
+it('spans the window with the matching days’ percentiles', () => {
+  const [run, ...others] = plotOver(
+    historyOf(7, ({ ago }) => 100 + ago),
+    DINNER,
+  ).band;
+  expect(others).toEqual([]);
+  expect([run[0].time, run.at(-1).time]).toEqual([DINNER.start, DINNER.end]);
+  for (const point of run) expect(point).toMatchObject({ p10: 101, p25: 102, p50: 104, p75: 106, p90: 107 });
+});
+
+it('leaves gaps in the band and in the readings', () => {
+  const { band, actual } = plotOver(
+    historyOf(7, ({ hour }) => (hour >= 18 && hour < 19 ? null : 120), { untilHour: 21 }),
+    DINNER,
+  );
+  expect(band.map((run) => [run[0].time, run.at(-1).time])).toEqual([
+    [wall(TODAY, 17), wall(TODAY, 18)],
+    [wall(TODAY, 19), wall(TODAY, 21)],
+  ]);
+  expect(actual.map(({ length }) => length)).toEqual([12, 24]);
+});
+
+it('has no band before there is a forecast', () => {
+  expect(
+    plotOver(
+      historyOf(6, () => 120),
+      DINNER,
+    ).band,
+  ).toEqual([]);
+});

@@ -1,0 +1,141 @@
+import { describe, expect, it } from 'vitest';
+import { historyOf, isWeekend, TODAY, wall } from '@/tests/support/fixtures';
+import { weekdayOf } from './calendar';
+import { forecastFor, hasLowsMarker, keepProvenance, spikeRiskOf } from './forecast';
+import { matchFor } from './matching';
+import { trackRecordOf } from './trackRecord';
+import { windowStatusesOn } from './windowStatus';
+
+const forecastOf = (history, window, now = wall(TODAY, 0)) =>
+  forecastFor(history, TODAY, now).find((forecast) => forecast.window === window);
+
+describe('matching days', () => {
+  it('needs 7 usable days', () => {
+    expect(
+      [6, 7].map(
+        (days) =>
+          forecastFor(
+            historyOf(days, () => 120),
+            TODAY,
+            0,
+          ).length,
+      ),
+    ).toEqual([0, 5]);
+  });
+
+  it('pools a day of the week within 15 mg/dL, and no further', () => {
+    const withWeekendsAt = (value) =>
+      matchFor(
+        historyOf(14, ({ date }) => (isWeekend(date) ? value : 120)),
+        TODAY,
+      );
+    expect(withWeekendsAt(135)).toMatchObject({ kind: 'similarDay', days: { length: 14 } });
+    expect(withWeekendsAt(136)).toMatchObject({ kind: 'weekday', days: { length: 10 } });
+  });
+
+  it('reaches past gaps for the last 30 usable days', () => {
+    const history = historyOf(60, ({ ago }) => (ago <= 20 ? null : 120));
+    expect(history.usableBefore(TODAY)).toEqual(Array.from({ length: 30 }, (_, i) => TODAY - 50 + i));
+  });
+
+  it('uses all days when none matches', () => {
+    const history = historyOf(28, ({ date }) => (isWeekend(date) ? 120 : null));
+    expect(matchFor(history, TODAY)).toMatchObject({ kind: 'all', days: { length: 8 } });
+  });
+});
+
+describe('figures', () => {
+  it('counts the last 7 days double', () => {
+    // Seven days at 200 weigh 14, and seven at 100 weigh 7.
+    const lunch = forecastOf(
+      historyOf(14, ({ ago }) => (ago <= 7 ? 200 : 100)),
+      'lunch',
+    );
+    expect(lunch).toMatchObject({ p25: 100, p75: 200, basisDays: 14 });
+    expect(lunch.tirEstimate).toBeCloseTo(1 / 3, 9);
+  });
+
+  it('takes the smallest value whose weight reaches the share', () => {
+    const history = historyOf(7, ({ minute }) => 100 + 10 * ((minute / 5) % 4));
+    expect(forecastOf(history, 'lunch')).toMatchObject({ p25: 100, p75: 120 });
+  });
+
+  it('rates exactly 20% and exactly 50% as medium', () => {
+    expect([0, 3, 4, 10, 11].map((days) => spikeRiskOf(days, 20))).toEqual([
+      'low',
+      'low',
+      'medium',
+      'medium',
+      'high',
+    ]);
+  });
+
+  it('marks lows from 20% of days', () => {
+    expect([3, 4].map((lowDays) => hasLowsMarker({ lowDays, basisDays: 20 }))).toEqual([false, true]);
+  });
+
+  it('gives a night the early hours of the next date, usable or not', () => {
+    const history = historyOf(7, ({ ago }) => (ago === 0 ? 300 : 120), { untilHour: 3 });
+    expect(forecastOf(history, 'overnight')).toMatchObject({ spikeDays: 1, basisDays: 7 });
+  });
+
+  it('leaves out a window that no day has readings for, and one that is slept through', () => {
+    const history = historyOf(7, ({ hour }) => (hour >= 14 && hour < 17 ? null : 120), {
+      wakeWeekday: '11:30',
+    });
+    const statuses = windowStatusesOn(history, forecastFor(history, TODAY, 0), TODAY, wall(TODAY, 12));
+    expect(statuses.map(({ phase, forecast }) => [phase, forecast !== null])).toEqual([
+      ['asleep', false],
+      ['now', true],
+      ['ahead', false],
+      ['ahead', true],
+      ['ahead', true],
+    ]);
+  });
+
+  it('shows actual values once a window has passed and is 70% covered', () => {
+    const withLunchUntil = (minute) =>
+      historyOf(7, (slot) => (slot.ago === 0 && slot.minute >= minute ? null : 120), { untilHour: 14 });
+    const actual = (slots, hour) =>
+      forecastOf(withLunchUntil(660 + slots * 5), 'lunch', wall(TODAY, hour)).actualTir;
+    expect([actual(26, 13.9), actual(26, 14), actual(25, 14)]).toEqual([null, 1, null]);
+  });
+
+  it('calls a forecast worked out afterwards only if it was new or changed after its window', () => {
+    const history = historyOf(7, () => 120);
+    const inTime = forecastOf(history, 'lunch');
+    const late = forecastOf(history, 'lunch', wall(TODAY, 15));
+    const stored = [[inTime], [{ ...inTime, p75: 121 }], []];
+    expect(stored.map((old) => keepProvenance(late, old).afterwards)).toEqual([false, true, true]);
+  });
+});
+
+describe('track record', () => {
+  const recordOver = (days) => {
+    const history = historyOf(days, ({ date, minute }) =>
+      weekdayOf(date) === 2 && minute === 720 ? 260 : 120,
+    );
+    const lunches = Array.from({ length: days }, (_, i) =>
+      forecastFor(history, TODAY - 1 - i, wall(TODAY, 0)),
+    )
+      .flat()
+      .filter(({ window }) => window === 'lunch');
+    return trackRecordOf(history, lunches);
+  };
+
+  it('claims nothing from six windows', () => {
+    expect(recordOver(13)).toEqual({ windows: 6, afterwards: 6, results: null });
+  });
+
+  it('counts readings in the band, and spikes by risk', () => {
+    expect(recordOver(14).results).toEqual({
+      slots: 7 * 36,
+      slotsInBand: 7 * 36 - 1,
+      byRisk: [
+        { risk: 'low', windows: 7, spiked: 1 },
+        { risk: 'medium', windows: 0, spiked: null },
+        { risk: 'high', windows: 0, spiked: null },
+      ],
+    });
+  });
+});

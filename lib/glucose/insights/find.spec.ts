@@ -1,0 +1,137 @@
+import { describe, expect, it } from 'vitest';
+import { weekdayOf } from '@/lib/glucose/calendar';
+import { NO_ANSWERS } from '@/lib/glucose/questions';
+import { historyOf, isWeekend, TODAY } from '@/tests/support/fixtures';
+import { findPatterns } from './find';
+
+/** With waking at 06:00 a morning has 60 slots, so 9 of them are exactly 15 points. */
+const WAKE = { wakeWeekday: '06:00', wakeWeekend: '06:00', untilHour: 6 };
+
+/** `highSlots` gives each morning's slots out of range, or null for a day without readings. */
+function morningPatterns(type, days, highSlots, { answers = [], base = () => 170 } = {}) {
+  const valueAt = (slot) => {
+    const count = highSlots(slot);
+    if (count === null) return null;
+    return slot.minute >= 360 && slot.minute < 360 + count * 5 ? 190 : base(slot);
+  };
+  return findPatterns(historyOf(days, valueAt, WAKE), answers, TODAY).filter((found) => found.type === type);
+}
+
+describe('weekday and weekend', () => {
+  const find = (days, slots) =>
+    morningPatterns('weekpart', days, ({ date }) => (isWeekend(date) ? slots : 0));
+
+  it('shows at 15 points with 4 days in each group', () => {
+    expect(find(14, 9)).toEqual([
+      expect.objectContaining({
+        window: 'morning',
+        title: 'Mornings are in range less often at weekends',
+        detail: 'Time in range was 85% on 4 weekend days, and 100% on 10 weekdays.',
+        effectSize: expect.closeTo(15, 9),
+        priority: 15 * 14,
+        couldBeChance: false,
+      }),
+    ]);
+  });
+
+  it('does not at 13 points, or with 3 weekend days', () => {
+    expect([find(14, 8), find(10, 30)]).toEqual([[], []]);
+  });
+
+  it('could be chance when the days scatter widely', () => {
+    const [noisy] = morningPatterns(
+      'weekpart',
+      14,
+      ({ date, ago }) => (isWeekend(date) ? 10 : 0) + (ago % 2) * 40,
+    );
+    expect(noisy.couldBeChance).toBe(true);
+  });
+
+  it('counts a day only where the window is 70% covered', () => {
+    const base = ({ ago, hour }) => (ago === 3 && hour >= 9 && hour < 11 ? null : 170);
+    expect(morningPatterns('weekpart', 14, ({ date }) => (isWeekend(date) ? 20 : 0), { base })).toEqual([]);
+  });
+});
+
+describe('new shift', () => {
+  const find = (days, slots) => morningPatterns('newShift', days, ({ ago }) => (ago <= 7 ? slots : 0));
+
+  it('shows at 15 points against 4 earlier days', () => {
+    expect(find(11, 9)).toMatchObject([{ evidence: [{ days: { length: 7 } }, { days: { length: 4 } }] }]);
+  });
+
+  it('does not at 13 points, or against 3 earlier days', () => {
+    expect([find(11, 8), find(10, 30)]).toEqual([[], []]);
+  });
+});
+
+describe('long-standing trend', () => {
+  it('shows when each of 4 blocks trails by 15 points', () => {
+    expect(morningPatterns('longTrend', 28, () => 9)).toMatchObject([
+      { window: 'morning', priority: 15 * 28 },
+    ]);
+  });
+
+  it('does not when one block falls short, or with 27 days', () => {
+    expect(morningPatterns('longTrend', 28, ({ ago }) => (ago > 21 ? 8 : 30))).toEqual([]);
+    expect(morningPatterns('longTrend', 27, () => 30)).toEqual([]);
+  });
+});
+
+describe('day similarity', () => {
+  const find = (days, slots, isAlike) =>
+    morningPatterns('similarDay', days, ({ date }) => (isAlike(date) ? slots : 0), {
+      base: ({ date }) => (isAlike(date) ? 170 : 100),
+    });
+  const isWednesday = (date) => weekdayOf(date) === 3;
+
+  it('shows at 15 points with 4 days like today', () => {
+    expect(find(28, 9, isWednesday)).toMatchObject([
+      { title: 'Mornings are in range less often on Wednesdays' },
+    ]);
+    expect(find(14, 9, (date) => [0, 3].includes(weekdayOf(date)))[0].title).toMatch(
+      /on Wednesdays and Sundays$/,
+    );
+  });
+
+  it('does not at 13 points, with 3 such days, or when the groups are just weekdays and weekends', () => {
+    expect([
+      find(28, 8, isWednesday),
+      find(27, 30, isWednesday),
+      find(28, 30, (date) => !isWeekend(date)),
+    ]).toEqual([[], [], []]);
+  });
+});
+
+describe('event', () => {
+  const find = (slots, said) => {
+    const answers = said.map((alcohol, i) => ({ ...NO_ANSWERS, date: TODAY - 1 - i, alcohol }));
+    return morningPatterns('event', 10, ({ ago }) => (said[ago - 1] ? slots : 0), { answers });
+  };
+
+  it('shows at 15 points with 3 days of each answer', () => {
+    expect(find(9, [true, true, true, false, false, false])).toMatchObject([
+      {
+        subject: 'alcohol',
+        priority: 15 * 6,
+        title: 'Mornings are in range less often on days with alcohol',
+      },
+    ]);
+  });
+
+  it('does not at 13 points, or with 2 days of yes', () => {
+    expect([
+      find(8, [true, true, true, false, false, false]),
+      find(30, [true, true, false, false, false]),
+    ]).toEqual([[], []]);
+  });
+
+  it('never counts unanswered as no', () => {
+    expect(find(30, [true, true, true, false, false, null, null])).toEqual([]);
+  });
+});
+
+it('finds nothing before 7 usable days', () => {
+  const answers = [1, 2, 3, 4, 5, 6].map((ago) => ({ ...NO_ANSWERS, date: TODAY - ago, exercise: ago > 3 }));
+  expect(morningPatterns('event', 6, ({ ago }) => (ago > 3 ? 40 : 0), { answers })).toEqual([]);
+});

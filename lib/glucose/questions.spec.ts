@@ -1,0 +1,20 @@
+import { expect, it } from 'vitest';
+import { TODAY, wall } from '@/tests/support/fixtures';
+import { areQuestionsDue, NO_ANSWERS, questionDayOn, QUESTIONS } from './questions';
+
+const askedOn = (date) => questionDayOn([], date).asked.map(({ question }) => question);
+
+it('asks about exercise and two others, and every question on every day of the week', () => {
+  for (let date = TODAY; date < TODAY + 7; date++) {
+    expect(askedOn(date)).toEqual(['exercise', expect.any(String), expect.any(String)]);
+    expect(new Set([...askedOn(date), ...askedOn(date + 7)])).toEqual(new Set(QUESTIONS));
+  }
+});
+
+it('is due once a day from 18:00, unless already answered', () => {
+  const evening = wall(TODAY, 18);
+  expect(areQuestionsDue(evening - 1, null, [])).toBe(false);
+  expect(areQuestionsDue(evening, '2026-06-09', [])).toBe(true);
+  expect(areQuestionsDue(evening, '2026-06-10', [])).toBe(false);
+  expect(areQuestionsDue(evening, null, [{ ...NO_ANSWERS, date: TODAY, exercise: false }])).toBe(false);
+});

@@ -1,0 +1,111 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { historyOf, isWeekend, TODAY } from '@/tests/support/fixtures';
+import { dayScoreOf, exactPoints, SCORE_PARTS, scoreOf, scoreTrendOf, shownPoints } from './score';
+import { scoreContextOf } from './scoreContext';
+
+const yesterday = (valueAt) => dayScoreOf(historyOf(1, valueAt), TODAY - 1, TODAY);
+const soFar = (untilHour, valueAt) => dayScoreOf(historyOf(0, valueAt, { untilHour }), TODAY, TODAY);
+
+describe('score', () => {
+  it.each([
+    [{ tir: 0.8, tbr: 0.02, cv: 0.3 }, 86],
+    [{ tir: 1, tbr: 0, cv: 0.36 }, 100],
+    [{ tir: 0.875, tbr: 0, cv: 0.1 }, 93],
+    [{ tir: 0.5, tbr: 0.25, cv: 0.54 }, 38],
+    [{ tir: 0, tbr: 0.5, cv: 0.9 }, 0],
+  ])('of %o is %d', (measures, score) => expect(scoreOf(measures)).toBe(score));
+
+  it('shows points that add up to it, each within one of its exact value', () => {
+    const share = fc.nat(1000).map((n) => n / 1000);
+    fc.assert(
+      fc.property(share, share, share, (tir, low, cv) => {
+        const measures = { tir, tbr: low * (1 - tir), cv };
+        const shown = shownPoints(measures);
+        expect(shown.tir + shown.tbr + shown.cv).toBe(scoreOf(measures));
+        for (const part of SCORE_PARTS)
+          expect(Math.abs(shown[part] - exactPoints(measures)[part])).toBeLessThan(1);
+      }),
+      { numRuns: 500 },
+    );
+  });
+
+  it('uses the sample standard deviation', () => {
+    expect(yesterday(({ hour }) => (hour < 12 ? 100 : 200)).cv).toBeCloseTo(
+      (50 * Math.sqrt(288 / 287)) / 150,
+      12,
+    );
+  });
+
+  it('is withheld from a finished day under 70% covered', () => {
+    const withSlots = (slots) => yesterday(({ minute }) => (minute < slots * 5 ? 120 : null)).score;
+    expect([201, 202].map(withSlots)).toEqual([null, 100]);
+  });
+
+  it('so far needs 12 slots, and 70% of the time up to the newest reading', () => {
+    expect([soFar(11 / 12, () => 120).score, soFar(1, () => 120).score]).toEqual([null, 100]);
+    const startingAt = (minute) => soFar(10, (slot) => (slot.minute < minute ? null : 120));
+    expect([startingAt(180).score, startingAt(185).score]).toEqual([100, null]);
+    expect(startingAt(0).final).toBe(false);
+  });
+
+  it('leaves missing days as gaps in the trend', () => {
+    const { days, average } = scoreTrendOf(
+      [
+        { date: TODAY - 30, score: 70 },
+        { date: TODAY - 1, score: 81 },
+        { date: TODAY, score: 5 },
+      ],
+      TODAY,
+    );
+    expect(days.map(({ score }) => score)).toEqual([70, ...Array(28).fill(null), 81]);
+    expect(average).toBe(76);
+  });
+});
+
+describe('context', () => {
+  const contextOf = (valueAt) => scoreContextOf(historyOf(1, valueAt), TODAY - 1, TODAY);
+
+  it('names what cost the most, and when', () => {
+    const costOf = (valueAt) => contextOf(valueAt).explanation.biggestCost;
+    expect(costOf(({ hour }) => (hour >= 17 && hour < 20 ? 200 : 120))).toEqual({
+      cause: 'highs',
+      part: 'dinner',
+    });
+    // An hour low costs more than two hours high.
+    expect(costOf(({ hour }) => (hour < 1 ? 60 : hour >= 22 ? 190 : 120))).toEqual({
+      cause: 'lows',
+      part: 'beforeWaking',
+    });
+    expect(costOf(({ hour }) => (hour >= 21 ? 180 : 70))).toEqual({ cause: 'swings', part: 'lateEvening' });
+    expect(costOf(() => 120)).toBeNull();
+  });
+
+  it('tells of a low on a day that scores well, and on one with no score', () => {
+    expect(contextOf(({ minute }) => (minute < 15 ? 60 : 120))).toMatchObject({
+      lows: 1,
+      minutesBelow: 15,
+      explanation: { score: 98 },
+    });
+    expect(contextOf(({ minute }) => (minute < 15 ? 60 : null))).toMatchObject({
+      lows: 1,
+      explanation: null,
+    });
+  });
+
+  it('compares today so far with the same hours of days of its type', () => {
+    const history = historyOf(14, ({ date, hour }) => (isWeekend(date) || hour >= 12 ? 200 : 120), {
+      untilHour: 12,
+    });
+    expect(scoreContextOf(history, TODAY, TODAY).explanation.usual).toEqual({
+      score: 100,
+      days: 10,
+      dayType: 'weekday',
+    });
+    expect(scoreContextOf(history, TODAY - 1, TODAY).explanation.usual).toEqual({
+      score: 70,
+      days: 9,
+      dayType: 'weekday',
+    });
+  });
+});

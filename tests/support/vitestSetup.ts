@@ -1,0 +1,9 @@
+import fc from 'fast-check';
+import { beforeEach } from 'vitest';
+
+const ZONE = 'Europe/London';
+
+process.env.TZ = ZONE;
+beforeEach(() => void (process.env.TZ = ZONE));
+
+fc.configureGlobal({ seed: 20260610, numRuns: 60 });
