@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { clampForDisplay } from '@/lib/format/glucose';
+import { BARE_CHART } from './bareChart';
 import type { Extent } from './scales';
 
 interface BandLayerProps {
@@ -32,6 +33,7 @@ export function BandLayer({
   return (
     <View style={{ position: 'absolute', top: LIBRARY_OFFSET, left, width }}>
       <LineChart
+        {...BARE_CHART}
         data={points.map(({ middle }) => ({ value: lift(middle) }))}
         spreadAreaData={points.map(({ lower, upper }) => ({ lower: lift(lower), upper: lift(upper) }))}
         spreadAreaColor={fill}
@@ -42,15 +44,7 @@ export function BandLayer({
         height={height}
         width={width}
         spacing={width / (points.length - 1)}
-        initialSpacing={0}
-        endSpacing={0}
-        yAxisLabelWidth={0}
-        yAxisThickness={0}
-        xAxisThickness={0}
-        yAxisExtraHeight={0}
-        hideAxesAndRules
         hideDataPoints
-        disableScroll
       />
     </View>
   );

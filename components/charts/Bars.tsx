@@ -5,6 +5,7 @@ import { Row } from '@/components/common/layout';
 import { Note } from '@/components/common/Txt';
 import { useLook } from '@/lib/ui/look';
 import { GAP, TYPE_SCALE, type Colour } from '@/lib/ui/tokens';
+import { BARE_CHART } from './bareChart';
 
 interface BarsProps {
   /** From 0 to 100. Null leaves a gap. */
@@ -48,6 +49,7 @@ export function Bars({ bars, labels, summary, suffix = '' }: BarsProps): ReactEl
           ))}
           <View style={{ position: 'absolute', left: (pitch - barWidth) / 2, width }}>
             <BarChart
+              {...BARE_CHART}
               data={bars.map(({ value, colour }) => ({
                 value: value ?? 0,
                 frontColor: value === null ? 'transparent' : palette[colour],
@@ -57,18 +59,10 @@ export function Bars({ bars, labels, summary, suffix = '' }: BarsProps): ReactEl
               width={width}
               barWidth={barWidth}
               spacing={pitch - barWidth}
-              initialSpacing={0}
-              endSpacing={0}
               barBorderTopLeftRadius={Math.min(8, barWidth / 2)}
               barBorderTopRightRadius={Math.min(8, barWidth / 2)}
               minHeight={2}
-              yAxisLabelWidth={0}
-              yAxisThickness={0}
-              xAxisThickness={0}
-              yAxisExtraHeight={0}
-              hideAxesAndRules
               disablePress
-              disableScroll
             />
           </View>
         </View>

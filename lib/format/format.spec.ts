@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { formatDate, formatDates, formatPastDate, fromDateKey, parseDateKey } from './dates';
 import { feedbackBody, feedbackErrors } from './feedback';

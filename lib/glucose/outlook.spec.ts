@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { historyFrom, historyOf, MINUTE, pointsOf, TODAY, wall } from '@/tests/support/fixtures';
 import { plotOver } from './band';

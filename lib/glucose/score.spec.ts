@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { historyOf, isWeekend, TODAY } from '@/tests/support/fixtures';
 import { dayScoreOf, exactPoints, SCORE_PARTS, scoreOf, scoreTrendOf, shownPoints } from './score';

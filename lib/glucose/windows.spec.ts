@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { TODAY, wall } from '@/tests/support/fixtures';
 import { toHhmm } from '@/lib/format/times';

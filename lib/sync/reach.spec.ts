@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { at, DAY, HOUR, TODAY } from '@/tests/support/fixtures';
 import { piecesOf, syncStart } from './reach';

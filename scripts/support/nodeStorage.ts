@@ -2,7 +2,7 @@ import { rmSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import type { KeyValueStore, SqlFile } from '@/lib/storage/types';
 
-export const IN_MEMORY = ':memory:';
+const IN_MEMORY = ':memory:';
 
 /** The app's SQL on better-sqlite3. */
 export function nodeSqlFile(path: string = IN_MEMORY): SqlFile {

@@ -6,7 +6,7 @@ import { NO_ANSWERS } from '@/lib/glucose/questions';
 import { appStorage } from '@/lib/storage/appStorage';
 import { at, isWeekend, MINUTE, samplesOf, TODAY } from '@/tests/support/fixtures';
 import { phone } from './phone';
-import { acceptNotice, install, open, settle, setUp, tap, waitUntil } from './user';
+import { acceptNotice, install, open, pickTime, settle, setUp, tap, waitUntil } from './user';
 
 const level = (days, value = 120) => samplesOf(days, () => value, 24);
 const weekendLunches = () =>
@@ -179,6 +179,17 @@ describe('everyday use', () => {
     screen.unmount();
     await open();
     expect(screen.getByLabelText('Low limit')).toHaveDisplayValue('4.2');
+  });
+
+  it('refuses a wake time from 21:00, and reworks the windows and the report time for another', async () => {
+    await setUp(level(9));
+    await tap('Settings');
+    await pickTime('Weekdays', 21, 0);
+    expect(screen.getByText(/Choose a time before 21:00/)).toBeOnTheScreen();
+    await pickTime('Weekdays', 11, 30);
+    expect(phone.notifications.get('report').trigger).toMatchObject({ hour: 11, minute: 45 });
+    await tap('Back');
+    expect(screen.getByLabelText('Morning. Asleep')).toBeOnTheScreen();
   });
 
   it('ticks ages, syncs every 5 minutes, and rolls over at midnight', async () => {

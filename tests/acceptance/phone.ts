@@ -15,4 +15,5 @@ export const phone = {
   registeredTasks: new Set(),
   hasMailAccount: true,
   mails: [],
+  answerTimePicker: null,
 };

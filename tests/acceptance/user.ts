@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 import { FakeHealthSource } from '@/lib/health/FakeHealthSource';
 import { deleteAllData } from '@/lib/state/settingsActions';
 import { initialState, setState } from '@/lib/state/store';
@@ -12,6 +13,16 @@ export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 export async function tap(label) {
   fireEvent.press(screen.getAllByLabelText(label)[0]);
+  await settle();
+}
+
+export async function pickTime(label, hour, minute) {
+  const answer = [{}, new Date(2001, 0, 15, hour, minute)];
+  if (Platform.OS === 'ios') fireEvent(screen.getByLabelText(label), 'valueChange', ...answer);
+  else {
+    await tap(new RegExp(`^${label}, `));
+    act(() => phone.answerTimePicker(...answer));
+  }
   await settle();
 }
 
