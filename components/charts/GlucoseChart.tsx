@@ -56,8 +56,9 @@ export const GlucoseChart = memo(function GlucoseChart({ plot, range }: GlucoseC
   const guideColours = [palette.low, palette.sun];
   const labelled = spacedOut(levels, y, lineHeight * 0.85);
   const times = spacedOut(hourTicks(span, width / tickWidth), tickLeft, tickWidth);
-  // A run that is one slot long still shows, as a dot.
+  // Carried slots would draw a 15-minute sensor as stairs. A run that is one slot long shows as a dot.
   const trace = actual
+    .map((run) => run.filter(({ measured }, i) => measured || i === 0 || i === run.length - 1))
     .map(
       (run) =>
         `M${run.map(({ time, value }) => `${x(time + SLOT_MINUTES / 2).toFixed(1)} ${y(value).toFixed(1)}`).join('L')}h0.01`,
