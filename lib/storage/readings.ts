@@ -48,12 +48,23 @@ export function readingRecords(sql: Sql): ReadingRecords {
     return sql.run(`INSERT OR IGNORE INTO ${into} SELECT value FROM json_each(?)`, JSON.stringify([...keys]));
   }
 
+  /** Each sync reads the last two days again. Listing their ids costs less than offering every row to SQL. */
+  async function withoutStored(readings: readonly Reading[]): Promise<Reading[]> {
+    if (readings.length === 0) return [];
+    const fromMs = readings.reduce((earliest, { epochMs }) => Math.min(earliest, epochMs), Infinity);
+    const toMs = readings.reduce((latest, { epochMs }) => Math.max(latest, epochMs), -Infinity);
+    const query = 'SELECT json_group_array(id) FROM readings WHERE epochMs BETWEEN ? AND ?';
+    const stored = new Set<string>(JSON.parse(await scalar(query, fromMs, toMs)));
+    return readings.filter(({ id }) => !stored.has(id));
+  }
+
   const lastSeq = (): Promise<number> => scalar('SELECT ifnull(max(seq), 0) FROM readings');
 
   return {
     async add(readings, skippedKeys) {
-      for (let first = 0; first < readings.length; first += ROWS_PER_INSERT) {
-        const rows = readings
+      const fresh = await withoutStored(readings);
+      for (let first = 0; first < fresh.length; first += ROWS_PER_INSERT) {
+        const rows = fresh
           .slice(first, first + ROWS_PER_INSERT)
           .map((reading) => [
             reading.id,
