@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+import { acceptNotice, allowAccess, completeSetup } from '@/scripts/support/browser';
+import {
+  button,
+  glucoseChart,
+  heading,
+  openMorning,
+  openPreview,
+  openTab,
+  shownText,
+  tapHeatmapCell,
+} from './user';
+
+/** Walks through the app, and stops for `inspect` at each screen. */
+type Tour = (page: Page, inspect: (screen: string) => Promise<void>) => Promise<void>;
+
+const goBack = (page: Page): Promise<void> => button(page, 'Back').click();
+
+export const TOURS: Record<string, Tour> = {
+  async 'the tabs and their details'(page, inspect) {
+    await openPreview(page);
+    await completeSetup(page, 'mmol/L');
+    await inspect('Today');
+    await openMorning(page);
+    await inspect('Window Detail');
+    await goBack(page);
+    await openTab(page, 'Insights');
+    await inspect('Insights');
+    const pin = await button(page, /^Pin: /)
+      .first()
+      .getAttribute('aria-label');
+    await page.getByRole('button', { name: `${pin?.replace('Pin: ', '')}. ` }).click();
+    await heading(page, 'Insight').waitFor();
+    await inspect('Insight Detail');
+    await goBack(page);
+    await openTab(page, 'Score');
+    await inspect('Score');
+    await openTab(page, 'Heatmap');
+    await inspect('Heatmap');
+    await tapHeatmapCell(page);
+    await inspect('Heatmap with a cell picked');
+    await button(page, 'Open day').click();
+    await glucoseChart(page).waitFor();
+    await inspect('Day Detail');
+  },
+
+  async 'the questions and the settings'(page, inspect) {
+    await openPreview(page);
+    await completeSetup(page);
+    await button(page, /^Daily questions\./).click();
+    await button(page, 'Skip').click({ trial: true });
+    await inspect('Questions');
+    await button(page, 'Skip').click();
+    await button(page, 'Settings').click();
+    await heading(page, 'Settings').waitFor();
+    await inspect('Settings');
+    for (const title of ['Getting readings in', 'Feedback', 'Disclaimer']) {
+      await page.getByLabel(title, { exact: true }).click();
+      await heading(page, title).waitFor();
+      await inspect(title);
+      await goBack(page);
+    }
+    await button(page, 'Delete all data').click();
+    await button(page, 'Keep my data').click({ trial: true });
+    await inspect('Delete dialog');
+  },
+
+  async 'a setup with access denied'(page, inspect) {
+    await openPreview(page, '?store=denied');
+    await button(page, 'Continue').waitFor();
+    await inspect('Welcome');
+    await acceptNotice(page);
+    await heading(page, 'Set up').waitFor();
+    await inspect('Setup');
+    await allowAccess(page);
+    await shownText(page, 'Health access needed').waitFor();
+    await inspect('Access denied');
+  },
+
+  async 'the first days, then access revoked'(page, inspect) {
+    await openPreview(page, '?days=4');
+    await completeSetup(page);
+    await inspect('Today while learning');
+    await openTab(page, 'Insights');
+    await inspect('Insights while learning');
+    await page.goto('/?days=4&store=revoked');
+    await shownText(page, 'Health access is off').waitFor();
+    await inspect('Today with access revoked');
+  },
+};
+
+/** Waits for fonts and fades, which would change what is measured. */
+export async function settle(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    const ending = document
+      .getAnimations()
+      .filter(({ effect }) => effect?.getTiming().iterations !== Infinity);
+    await Promise.allSettled(ending.map(({ finished }) => finished));
+  });
+}
