@@ -43,8 +43,8 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
         <Card style={styles.dialog}>
           <Heading size="lead">{props.title}</Heading>
           <Txt>{props.text}</Txt>
-          <PillButton kind="destructive" label={props.confirmLabel} onPress={props.onConfirm} />
           <PillButton label={props.cancelLabel} onPress={props.onCancel} />
+          <PillButton kind="destructive" label={props.confirmLabel} onPress={props.onConfirm} />
         </Card>
       </ScrollView>
     </Modal>
