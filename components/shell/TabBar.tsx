@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
@@ -13,6 +13,9 @@ export const TABS: Record<string, { title: string; icon: IconName }> = {
   heatmap: { title: 'Heatmap', icon: 'grid' },
   score: { title: 'Score', icon: 'speedometer' },
 };
+
+/** The other tabs are drawn out of sight, this far apart, so that a first visit need not wait for them. */
+const PRELOAD_STEP_MS = 700;
 
 const useStyles = stylesFor(({ palette }) => ({
   bar: {
@@ -29,6 +32,12 @@ const useStyles = stylesFor(({ palette }) => ({
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { scale, contentWidth } = useLook();
+  useEffect(() => {
+    const timers = Object.keys(TABS).map((name, i) =>
+      setTimeout(() => navigation.preload(name), (i + 1) * PRELOAD_STEP_MS),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [navigation]);
   // Four labels share the width, so they grow only as far as the longest still fits.
   const fontSize = Math.min(TYPE_SCALE.small[0] * scale, contentWidth / 17.5);
   return (
