@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
@@ -209,6 +209,21 @@ describe('everyday use', () => {
     await tap('Sync now');
     expect(screen.getByText(/^Health access .* off$/)).toBeOnTheScreen();
     expect(screen.getAllByLabelText(TILE)).toHaveLength(5);
+  });
+
+  it('leaves an unreadable database alone until the user deletes it', async () => {
+    await install([]);
+    screen.unmount();
+    const damage = 'not a database '.repeat(100);
+    await appStorage.changeSettings({ setupStage: 'done' });
+    writeFileSync(`${phone.folder}/glucose.db`, damage);
+    await open();
+    await tap('Try again');
+    expect(screen.getByText('Your stored data could not be read')).toBeOnTheScreen();
+    expect(readFileSync(`${phone.folder}/glucose.db`, 'utf8')).toBe(damage);
+    await tap('Delete all data');
+    await tap('Delete everything');
+    expect(screen.getByLabelText('I understand')).toBeOnTheScreen();
   });
 
   it('opens the questions once after 18:00', async () => {
