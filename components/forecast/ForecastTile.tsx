@@ -8,13 +8,20 @@ import { Tappable } from '@/components/common/Tappable';
 import { Note, Txt } from '@/components/common/Txt';
 import { openWindow } from '@/components/shell/links';
 import { formatPercent } from '@/lib/format/numbers';
-import { WINDOW_WORDS } from '@/lib/glucose/windows';
 import type { WindowStatus } from '@/lib/glucose/windowStatus';
 import { stylesFor, useLook } from '@/lib/ui/look';
 import { CARD_SHADOW, CORNER, GAP } from '@/lib/ui/tokens';
 import { LowsMarker, RiskBadge, WeatherIcon } from './marks';
 import { WEATHER } from './weather';
-import { basisText, eventsText, inRangeText, noForecastText, spokenStatus } from './wording';
+import {
+  basisText,
+  eventsText,
+  hoursText,
+  inRangeText,
+  noForecastText,
+  spokenStatus,
+  windowName,
+} from './wording';
 
 export const TILE_WIDTH = 160;
 
@@ -56,18 +63,19 @@ export function ForecastTile({ status }: { status: WindowStatus }): ReactElement
   const styles = useStyles();
   const formats = useFormats();
   const { palette } = useLook();
-  const { window, span, phase, forecast } = status;
+  const { window, phase, forecast } = status;
   const sky = forecast && phase !== 'passed' ? palette[WEATHER[forecast.spikeRisk].sky] : palette.card;
+  const hours = hoursText(status, formats);
   const when = {
     asleep: ' ',
-    ahead: formats.span(span),
-    now: `Now, to ${formats.time(span.end)}`,
+    ahead: hours,
+    now: hours,
     passed: 'Passed',
   };
   return (
     <Tappable label={spokenStatus(status, formats)} style={styles.tile} onPress={() => openWindow(status)}>
       <LinearGradient colors={[sky, palette.card]} end={[0.5, 0.8]} style={styles.sky}>
-        <Txt bold>{WINDOW_WORDS[window].name}</Txt>
+        <Txt bold>{windowName(window)}</Txt>
         <Note bold={phase === 'now'} colour={phase === 'now' ? 'accentInk' : 'inkMuted'}>
           {when[phase]}
         </Note>

@@ -5,18 +5,24 @@ import { Column, FILL, Row } from '@/components/common/layout';
 import { Chevron } from '@/components/common/rows';
 import { Note, Txt } from '@/components/common/Txt';
 import { openWindow } from '@/components/shell/links';
-import { WINDOW_WORDS } from '@/lib/glucose/windows';
 import type { WindowStatus } from '@/lib/glucose/windowStatus';
 import { useLook } from '@/lib/ui/look';
 import { LowsMarker, RiskBadge, WeatherIcon } from './marks';
-import { basisText, eventsText, inRangeText, noForecastText, spokenStatus } from './wording';
+import {
+  basisText,
+  eventsText,
+  hoursText,
+  inRangeText,
+  noForecastText,
+  spokenStatus,
+  windowName,
+} from './wording';
 
 /** A window as a list row: its forecast and, once it has passed, what happened. */
 export function WindowRow({ status }: { status: WindowStatus }): ReactElement {
   const formats = useFormats();
   const { cramped } = useLook();
-  const { window, span, phase, forecast, outcome } = status;
-  const when = phase === 'now' ? `Now, to ${formats.time(span.end)}` : formats.span(span);
+  const { window, phase, forecast, outcome } = status;
   const events = outcome && eventsText(outcome, formats);
   return (
     <TappableCard label={spokenStatus(status, formats)} onPress={() => openWindow(status)}>
@@ -24,8 +30,8 @@ export function WindowRow({ status }: { status: WindowStatus }): ReactElement {
         {forecast && !cramped && <WeatherIcon forecast={forecast} />}
         <Column gap="hair" style={FILL}>
           <Row wrap style={{ rowGap: 0 }}>
-            <Txt bold>{WINDOW_WORDS[window].name}</Txt>
-            {phase !== 'asleep' && <Note>{when}</Note>}
+            <Txt bold>{windowName(window)}</Txt>
+            {phase !== 'asleep' && <Note>{hoursText(status, formats)}</Note>}
           </Row>
           <Note>
             {forecast

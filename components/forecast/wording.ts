@@ -32,6 +32,10 @@ export function basisText({ early, basisDays }: ShownForecast): string {
   return early ? 'Early estimate' : `From ${plural(basisDays, 'day')}`;
 }
 
+export function hoursText({ phase, span }: WindowStatus, formats: Formats): string {
+  return phase === 'now' ? `Now, to ${formats.time(span.end)}` : formats.span(span);
+}
+
 export function noForecastText({ phase }: WindowStatus): string {
   return phase === 'asleep' ? 'Asleep' : 'Not enough data';
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/lib/format/dates';
 import type { Reading } from '@/lib/glucose/readings';
 import type { ReadingPoint } from '@/lib/glucose/slots';
 import { tableOf } from './table';
@@ -26,7 +27,7 @@ export interface ReadingRecords {
   totals(): Promise<ReadingTotals>;
 }
 
-const WEEK_MS = 7 * 86_400_000;
+const WEEK_MS = 7 * DAY_MS;
 
 /** Keeps each statement's JSON text small, however dense the feed. */
 const ROWS_PER_INSERT = 20_000;
