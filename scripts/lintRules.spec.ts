@@ -16,13 +16,16 @@ it.each([
   ['lib/glucose/a.ts', "import { View } from 'react-native';"],
   ['lib/glucose/a.ts', "import { migrate } from '../storage/migrations';"],
   ['lib/sync/a.ts', "import { appStorage } from '@/lib/storage/appStorage';"],
-  ['components/a.tsx', "import { forecastFor } from '@/lib/glucose/forecast';"],
+  ['components/a.tsx', "import { forecastFor } from '@/lib/glucose/forecast/forecast';"],
   ['components/a.tsx', "import { getState } from '@/lib/state/store';"],
   ['app/a.tsx', "import { appStorage } from '@/lib/storage/appStorage';"],
 ])('refuses in %s: %s', async (path, code) => expect(await restrictionsIn(path, code)).toBeGreaterThan(0));
 
 it('lets components use the rules’ types and constants', async () => {
   expect(
-    await restrictionsIn('components/a.tsx', "import { SPIKE_MGDL, type Level } from '@/lib/glucose/tally';"),
+    await restrictionsIn(
+      'components/a.tsx',
+      "import { SPIKE_MGDL, type Level } from '@/lib/glucose/readings/tally';",
+    ),
   ).toBe(0);
 });

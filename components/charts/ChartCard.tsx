@@ -3,8 +3,8 @@ import { Card } from '@/components/common/Card';
 import { useFormats } from '@/components/common/formats';
 import { Row } from '@/components/common/layout';
 import { Heading, Note } from '@/components/common/Txt';
-import type { GlucosePlot } from '@/lib/glucose/band';
-import type { TargetRange } from '@/lib/glucose/tally';
+import type { GlucosePlot } from '@/lib/glucose/forecast/band';
+import type { TargetRange } from '@/lib/glucose/readings/tally';
 import { GlucoseChart } from './GlucoseChart';
 
 interface ChartCardProps {

@@ -1,5 +1,5 @@
 import type { Formats } from '@/components/common/formats';
-import type { GlucosePlot } from '@/lib/glucose/band';
+import type { GlucosePlot } from '@/lib/glucose/forecast/band';
 
 /** What the chart shows, for a screen reader. */
 export function plotSummary({ span, band, actual }: GlucosePlot, formats: Formats): string {

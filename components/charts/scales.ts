@@ -1,7 +1,7 @@
 import { clampForDisplay } from '@/lib/format/glucose';
-import type { GlucosePlot } from '@/lib/glucose/band';
+import type { GlucosePlot } from '@/lib/glucose/forecast/band';
 import type { Span } from '@/lib/glucose/calendar';
-import { SPIKE_MGDL, type TargetRange } from '@/lib/glucose/tally';
+import { SPIKE_MGDL, type TargetRange } from '@/lib/glucose/readings/tally';
 
 /** Charts are laid out in mg/dL whatever the unit; only their labels change. */
 export interface Extent {

@@ -3,8 +3,8 @@ import { Card } from '@/components/common/Card';
 import { Heading, Note, Txt } from '@/components/common/Txt';
 import { formatDates, type DayNumber } from '@/lib/format/dates';
 import { plural } from '@/lib/format/numbers';
-import type { WindowForecast } from '@/lib/glucose/forecast';
-import { MATCH_NOUNS, type MatchKind } from '@/lib/glucose/matching';
+import type { WindowForecast } from '@/lib/glucose/forecast/forecast';
+import { MATCH_NOUNS, type MatchKind } from '@/lib/glucose/forecast/matching';
 
 const DAY_TYPES: Record<MatchKind, string> = {
   weekday: 'Day type: weekday.',

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { useFormats } from '@/components/common/formats';
 import { Column, Row } from '@/components/common/layout';
 import { Note, Overline } from '@/components/common/Txt';
-import type { WindowStatus } from '@/lib/glucose/windowStatus';
+import type { WindowStatus } from '@/lib/glucose/forecast/windowStatus';
 import { useLook } from '@/lib/ui/look';
 import { GAP } from '@/lib/ui/tokens';
 import { ForecastTile, TILE_WIDTH } from './ForecastTile';

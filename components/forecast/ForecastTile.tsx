@@ -8,7 +8,7 @@ import { Tappable } from '@/components/common/Tappable';
 import { Note, Txt } from '@/components/common/Txt';
 import { openWindow } from '@/components/shell/links';
 import { formatPercent } from '@/lib/format/numbers';
-import type { WindowStatus } from '@/lib/glucose/windowStatus';
+import type { WindowStatus } from '@/lib/glucose/forecast/windowStatus';
 import { stylesFor, useLook } from '@/lib/ui/look';
 import { CARD_SHADOW, CORNER, GAP } from '@/lib/ui/tokens';
 import { LowsMarker, RiskBadge, WeatherIcon } from './marks';

@@ -4,8 +4,8 @@ import { Divider } from '@/components/common/layout';
 import { Table } from '@/components/common/Table';
 import { Note } from '@/components/common/Txt';
 import { formatPercent } from '@/lib/format/numbers';
-import { SPIKE_MGDL } from '@/lib/glucose/tally';
-import type { WindowStatus } from '@/lib/glucose/windowStatus';
+import { SPIKE_MGDL } from '@/lib/glucose/readings/tally';
+import type { WindowStatus } from '@/lib/glucose/forecast/windowStatus';
 
 /** The forecast against what happened, once the window has passed. */
 export function OutcomeTable({

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { useFormats } from '@/components/common/formats';
 import { Note, Overline, Txt } from '@/components/common/Txt';
-import type { CurrentOutlook } from '@/lib/glucose/outlook';
+import type { CurrentOutlook } from '@/lib/glucose/forecast/outlook';
 import { GAP } from '@/lib/ui/tokens';
 import { outlookText, spikeChanceText } from './wording';
 

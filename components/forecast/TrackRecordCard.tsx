@@ -6,8 +6,8 @@ import { FactRow } from '@/components/common/rows';
 import { Segments } from '@/components/common/Segments';
 import { Heading, Note, Txt } from '@/components/common/Txt';
 import { formatCount, formatPercent, plural } from '@/lib/format/numbers';
-import { SPIKE_MGDL } from '@/lib/glucose/tally';
-import { MIN_TRACKED_WINDOWS, type TrackRecord } from '@/lib/glucose/trackRecord';
+import { SPIKE_MGDL } from '@/lib/glucose/readings/tally';
+import { MIN_TRACKED_WINDOWS, type TrackRecord } from '@/lib/glucose/forecast/trackRecord';
 import { WINDOW_WORDS, type WindowName } from '@/lib/glucose/windows';
 
 interface TrackRecordCardProps {

@@ -5,7 +5,7 @@ import { Column, FILL, Row } from '@/components/common/layout';
 import { Chevron } from '@/components/common/rows';
 import { Note, Txt } from '@/components/common/Txt';
 import { openWindow } from '@/components/shell/links';
-import type { WindowStatus } from '@/lib/glucose/windowStatus';
+import type { WindowStatus } from '@/lib/glucose/forecast/windowStatus';
 import { useLook } from '@/lib/ui/look';
 import { LowsMarker, RiskBadge, WeatherIcon } from './marks';
 import {

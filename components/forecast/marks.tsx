@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '@/components/common/Badge';
 import { Icon } from '@/components/common/Icon';
 import { Txt } from '@/components/common/Txt';
-import type { ShownForecast } from '@/lib/glucose/windowStatus';
+import type { ShownForecast } from '@/lib/glucose/forecast/windowStatus';
 import { WEATHER } from './weather';
 import { lowsText, riskText } from './wording';
 

@@ -1,6 +1,6 @@
 import type { Tone } from '@/components/common/Badge';
 import type { IconName } from '@/components/common/Icon';
-import type { SpikeRisk } from '@/lib/glucose/forecast';
+import type { SpikeRisk } from '@/lib/glucose/forecast/forecast';
 import type { Colour } from '@/lib/ui/tokens';
 
 export const WEATHER: Record<SpikeRisk, { icon: IconName; colour: Colour; sky: Colour; tone: Tone }> = {

@@ -1,10 +1,10 @@
 import type { Formats } from '@/components/common/formats';
 import { formatPercent, plural, roundHalfUp } from '@/lib/format/numbers';
-import type { GlucosePlot } from '@/lib/glucose/band';
-import type { CurrentOutlook } from '@/lib/glucose/outlook';
-import { SPIKE_MGDL } from '@/lib/glucose/tally';
+import type { GlucosePlot } from '@/lib/glucose/forecast/band';
+import type { CurrentOutlook } from '@/lib/glucose/forecast/outlook';
+import { SPIKE_MGDL } from '@/lib/glucose/readings/tally';
 import { WINDOW_WORDS, type WindowName } from '@/lib/glucose/windows';
-import type { Outcome, ShownForecast, WindowStatus } from '@/lib/glucose/windowStatus';
+import type { Outcome, ShownForecast, WindowStatus } from '@/lib/glucose/forecast/windowStatus';
 
 export function windowName(window: WindowName): string {
   return WINDOW_WORDS[window].name;

@@ -6,7 +6,7 @@ import { useFormats } from '@/components/common/formats';
 import { Icon } from '@/components/common/Icon';
 import { Pair, Row } from '@/components/common/layout';
 import { Txt } from '@/components/common/Txt';
-import type { Heatmap } from '@/lib/glucose/heatmap';
+import type { Heatmap } from '@/lib/glucose/review/heatmap';
 import { GAP } from '@/lib/ui/tokens';
 import { blockText, hoursText } from './wording';
 

@@ -4,7 +4,7 @@ import { useFormats } from '@/components/common/formats';
 import { Tappable } from '@/components/common/Tappable';
 import { Note } from '@/components/common/Txt';
 import { formatDate, type DayNumber } from '@/lib/format/dates';
-import type { HeatRow } from '@/lib/glucose/heatmap';
+import type { HeatRow } from '@/lib/glucose/review/heatmap';
 import { stylesFor, useLook } from '@/lib/ui/look';
 import { CELL_GAP, geometryFor, GRID_PADDING, nearestHour } from './geometry';
 import { Mark } from './Mark';

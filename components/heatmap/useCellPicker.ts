@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { DayNumber } from '@/lib/format/dates';
-import type { HeatCell, HeatRow } from '@/lib/glucose/heatmap';
+import type { HeatCell, HeatRow } from '@/lib/glucose/review/heatmap';
 
 export interface CellPlace {
   date: DayNumber;

@@ -1,8 +1,8 @@
 import type { Formats } from '@/components/common/formats';
 import { formatDate } from '@/lib/format/dates';
 import { formatPercent, plural } from '@/lib/format/numbers';
-import { HEATMAP_SPANS, type HeatBlock, type HeatCell, type HeatRow } from '@/lib/glucose/heatmap';
-import { SPIKE_MGDL, type Level } from '@/lib/glucose/tally';
+import { HEATMAP_SPANS, type HeatBlock, type HeatCell, type HeatRow } from '@/lib/glucose/review/heatmap';
+import { SPIKE_MGDL, type Level } from '@/lib/glucose/readings/tally';
 
 export const SPAN_OPTIONS = HEATMAP_SPANS.map((value) => ({ value, label: `${value} days` }));
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Message } from '@/components/common/Message';
-import { MIN_USABLE_DAYS } from '@/lib/glucose/history';
+import { MIN_USABLE_DAYS } from '@/lib/glucose/readings/history';
 import { MIN_EFFECT_POINTS } from '@/lib/glucose/insights/compare';
 
 export function NoInsights({ usableDays }: { usableDays: number }): ReactElement {

@@ -4,7 +4,7 @@ import { Icon } from '@/components/common/Icon';
 import { Column, FILL, Row } from '@/components/common/layout';
 import { Chevron } from '@/components/common/rows';
 import { Note, Txt } from '@/components/common/Txt';
-import type { QuestionDay } from '@/lib/glucose/questions';
+import type { QuestionDay } from '@/lib/glucose/insights/questions';
 
 export function QuestionsCard({
   day: { asked, answered },

@@ -4,7 +4,7 @@ import { Labelled } from '@/components/common/Labelled';
 import { Segments } from '@/components/common/Segments';
 import { Heading, Note } from '@/components/common/Txt';
 import { formatDate, type DayNumber } from '@/lib/format/dates';
-import { QUESTION_WORDS, type Question, type QuestionDay } from '@/lib/glucose/questions';
+import { QUESTION_WORDS, type Question, type QuestionDay } from '@/lib/glucose/insights/questions';
 
 interface QuestionsFormProps {
   /** Today first. */

@@ -6,7 +6,7 @@ import { Note, Txt } from '@/components/common/Txt';
 import { openDay } from '@/components/shell/links';
 import { formatPastDate, type DayNumber } from '@/lib/format/dates';
 import { formatPercent } from '@/lib/format/numbers';
-import type { DayScore } from '@/lib/glucose/score';
+import type { DayScore } from '@/lib/glucose/review/score';
 import { GAP } from '@/lib/ui/tokens';
 import { coverageText } from './wording';
 

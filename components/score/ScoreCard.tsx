@@ -8,8 +8,8 @@ import { Meter } from '@/components/common/Meter';
 import { Note, Txt } from '@/components/common/Txt';
 import { formatPercent } from '@/lib/format/numbers';
 import type { WallTime } from '@/lib/glucose/calendar';
-import { FULL_POINTS, SCORE_PARTS, STEADY_CV } from '@/lib/glucose/score';
-import type { ScoreContext, ScoreExplanation } from '@/lib/glucose/scoreContext';
+import { FULL_POINTS, SCORE_PARTS, STEADY_CV } from '@/lib/glucose/review/score';
+import type { ScoreContext, ScoreExplanation } from '@/lib/glucose/review/scoreContext';
 import { costText, lowsText, noScoreText, usualText } from './wording';
 
 const PART_NAMES = { tir: 'Time in range', tbr: 'Time below range', cv: 'Variability' };

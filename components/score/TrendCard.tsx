@@ -6,7 +6,7 @@ import { Legend } from '@/components/common/Legend';
 import { Heading, Note } from '@/components/common/Txt';
 import { formatDate } from '@/lib/format/dates';
 import { plural } from '@/lib/format/numbers';
-import type { ScoreTrend } from '@/lib/glucose/score';
+import type { ScoreTrend } from '@/lib/glucose/review/score';
 
 const COLOURS = { weekday: 'accent', weekend: 'weekendBar' } as const;
 

@@ -1,8 +1,8 @@
 import type { Formats } from '@/components/common/formats';
 import { plural } from '@/lib/format/numbers';
 import { formatDuration } from '@/lib/format/times';
-import { MATCH_NOUNS } from '@/lib/glucose/matching';
-import type { DayPart, ScoreContext, ScoreExplanation } from '@/lib/glucose/scoreContext';
+import { MATCH_NOUNS } from '@/lib/glucose/forecast/matching';
+import type { DayPart, ScoreContext, ScoreExplanation } from '@/lib/glucose/review/scoreContext';
 import { NIGHT_STARTS, WINDOW_WORDS } from '@/lib/glucose/windows';
 
 /** A difference this small is everyday variation. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { Meter } from '@/components/common/Meter';
 import { Heading, Note } from '@/components/common/Txt';
-import { MIN_USABLE_DAYS } from '@/lib/glucose/history';
+import { MIN_USABLE_DAYS } from '@/lib/glucose/readings/history';
 
 export function LearningCard({ days }: { days: number }): ReactElement {
   return (

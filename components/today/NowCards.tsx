@@ -8,8 +8,8 @@ import { Note, Txt } from '@/components/common/Txt';
 import { isOffScale } from '@/lib/format/glucose';
 import { formatAge } from '@/lib/format/times';
 import type { WallTime } from '@/lib/glucose/calendar';
-import type { LatestReading } from '@/lib/glucose/readings';
-import type { Level } from '@/lib/glucose/tally';
+import type { LatestReading } from '@/lib/glucose/readings/samples';
+import type { Level } from '@/lib/glucose/readings/tally';
 import { GAP } from '@/lib/ui/tokens';
 
 interface NowCardsProps {

@@ -3,7 +3,7 @@ import { Card } from '@/components/common/Card';
 import { useFormats } from '@/components/common/formats';
 import { Note, Overline, Txt } from '@/components/common/Txt';
 import { fillGlucosePlaceholders } from '@/lib/format/glucose';
-import type { DayReport } from '@/lib/glucose/report';
+import type { DayReport } from '@/lib/glucose/forecast/report';
 import { GAP } from '@/lib/ui/tokens';
 
 interface ReportCardProps {

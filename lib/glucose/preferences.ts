@@ -8,7 +8,7 @@ import {
 import { parseDecimal } from '@/lib/format/numbers';
 import { formatTime, toMinutes } from '@/lib/format/times';
 import { RANGE_BOUNDS } from './settings';
-import type { TargetRange } from './tally';
+import type { TargetRange } from '@/lib/glucose/readings/tally';
 import { NIGHT_STARTS, type WakeTimes } from './windows';
 
 /** The unit, target range and wake times while they are being edited. */

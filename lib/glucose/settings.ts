@@ -1,7 +1,7 @@
 import type { Unit } from '@/lib/format/glucose';
 import { toHhmm, toMinutes } from '@/lib/format/times';
-import type { HeatmapSpan } from './heatmap';
-import type { Rules } from './history';
+import type { HeatmapSpan } from '@/lib/glucose/review/heatmap';
+import type { Rules } from '@/lib/glucose/readings/history';
 
 export const SETUP_STAGES = ['welcome', 'preferences', 'import', 'access', 'done'] as const;
 export type SetupStage = (typeof SETUP_STAGES)[number];

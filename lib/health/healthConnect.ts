@@ -1,5 +1,5 @@
 import type * as HealthConnect from 'react-native-health-connect';
-import type { GlucoseSample } from '@/lib/glucose/readings';
+import type { GlucoseSample } from '@/lib/glucose/readings/samples';
 import { HealthError, MAX_SAMPLES_PER_READ } from './types';
 import type { HealthFailure, HealthSource, Permission } from './types';
 

@@ -1,6 +1,6 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import type * as HealthKit from '@kingstinct/react-native-healthkit';
-import type { GlucoseSample } from '@/lib/glucose/readings';
+import type { GlucoseSample } from '@/lib/glucose/readings/samples';
 import { HealthError, MAX_SAMPLES_PER_READ, type HealthSource, type Permission } from './types';
 
 export const GLUCOSE_TYPE = 'HKQuantityTypeIdentifierBloodGlucose';

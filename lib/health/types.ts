@@ -1,4 +1,4 @@
-import type { GlucoseSample } from '@/lib/glucose/readings';
+import type { GlucoseSample } from '@/lib/glucose/readings/samples';
 
 /** `unknown` is iOS, which never says whether reading is allowed: a refused read just comes back empty. */
 export type Permission = 'granted' | 'denied' | 'unknown';

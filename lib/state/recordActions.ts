@@ -3,7 +3,7 @@ import { toDateKey, type DayNumber } from '@/lib/format/dates';
 import { phoneDateAt } from '@/lib/glucose/calendar';
 import { actOn, DISMISSAL_DAYS, type InsightAction } from '@/lib/glucose/insights/lifecycle';
 import type { Insight } from '@/lib/glucose/insights/types';
-import { answerableDates, answersOn, type Question } from '@/lib/glucose/questions';
+import { answerableDates, answersOn, type Question } from '@/lib/glucose/insights/questions';
 import { appStorage } from '@/lib/storage/appStorage';
 import { attemptSave, showStored, sync } from './services';
 import { changeSettings } from './settingsActions';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { heatmapOf, type Heatmap, type HeatmapSpan } from '@/lib/glucose/heatmap';
-import type { TargetRange } from '@/lib/glucose/tally';
+import { heatmapOf, type Heatmap, type HeatmapSpan } from '@/lib/glucose/review/heatmap';
+import type { TargetRange } from '@/lib/glucose/readings/tally';
 import { useAppState } from './store';
 import { useSnapshot } from './useSnapshot';
 

@@ -7,7 +7,7 @@ import {
   type PreferencesForm,
   type RangeText,
 } from '@/lib/glucose/preferences';
-import type { TargetRange } from '@/lib/glucose/tally';
+import type { TargetRange } from '@/lib/glucose/readings/tally';
 import type { WakeTimes } from '@/lib/glucose/windows';
 import { changeSettings } from './settingsActions';
 import { useAppState } from './store';

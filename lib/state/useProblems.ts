@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/lib/glucose/calendar';
-import { freshnessOf } from '@/lib/glucose/readings';
+import { freshnessOf } from '@/lib/glucose/readings/samples';
 import { healthStore } from '@/lib/health/store';
 import type { HealthFailure, HealthStoreKind } from '@/lib/health/types';
 import type { StorageFailure } from '@/lib/storage/types';

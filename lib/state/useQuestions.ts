@@ -1,4 +1,9 @@
-import { answerableDates, areQuestionsDue, questionDayOn, type QuestionDay } from '@/lib/glucose/questions';
+import {
+  answerableDates,
+  areQuestionsDue,
+  questionDayOn,
+  type QuestionDay,
+} from '@/lib/glucose/insights/questions';
 import { useAppState } from './store';
 import { useSnapshot, useWallTime } from './useSnapshot';
 

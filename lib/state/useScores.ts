@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { DayNumber } from '@/lib/format/dates';
-import { scoreTrendOf, type DayScore, type ScoreTrend } from '@/lib/glucose/score';
-import { scoreContextOf, type ScoreContext } from '@/lib/glucose/scoreContext';
+import { scoreTrendOf, type DayScore, type ScoreTrend } from '@/lib/glucose/review/score';
+import { scoreContextOf, type ScoreContext } from '@/lib/glucose/review/scoreContext';
 import type { Records } from '@/lib/storage/records';
 import { useSnapshot } from './useSnapshot';
 import { useStored } from './useStored';

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import type { DayNumber } from '@/lib/format/dates';
 import { toMinutes } from '@/lib/format/times';
-import { plotOver, type GlucosePlot } from '@/lib/glucose/band';
+import { plotOver, type GlucosePlot } from '@/lib/glucose/forecast/band';
 import { calendarSpan, midnightOf, wallTimeAt, type WallTime } from '@/lib/glucose/calendar';
-import { MIN_USABLE_DAYS } from '@/lib/glucose/history';
-import { currentOutlook, type CurrentOutlook } from '@/lib/glucose/outlook';
-import { latestOf, type LatestReading } from '@/lib/glucose/readings';
-import type { DayReport } from '@/lib/glucose/report';
-import type { TargetRange } from '@/lib/glucose/tally';
+import { MIN_USABLE_DAYS } from '@/lib/glucose/readings/history';
+import { currentOutlook, type CurrentOutlook } from '@/lib/glucose/forecast/outlook';
+import { latestOf, type LatestReading } from '@/lib/glucose/readings/samples';
+import type { DayReport } from '@/lib/glucose/forecast/report';
+import type { TargetRange } from '@/lib/glucose/readings/tally';
 import { livedSpan } from '@/lib/glucose/windows';
-import { windowStatusesOn, type WindowStatus } from '@/lib/glucose/windowStatus';
+import { windowStatusesOn, type WindowStatus } from '@/lib/glucose/forecast/windowStatus';
 import { useAppState } from './store';
 import { useSnapshot } from './useSnapshot';
 

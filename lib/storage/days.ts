@@ -1,6 +1,6 @@
 import { fromDateKey, toDateKey, type DayNumber } from '@/lib/format/dates';
-import { History, HISTORY_DAYS, type Rules } from '@/lib/glucose/history';
-import { isUsableDay, type SlotsByDate } from '@/lib/glucose/slots';
+import { History, HISTORY_DAYS, type Rules } from '@/lib/glucose/readings/history';
+import { isUsableDay, type SlotsByDate } from '@/lib/glucose/readings/slots';
 import { decodeSlots, encodeSlots } from './slotRuns';
 import type { Sql, SqlValue } from './types';
 

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@/lib/format/dates';
-import type { Reading } from '@/lib/glucose/readings';
-import type { ReadingPoint } from '@/lib/glucose/slots';
+import type { Reading } from '@/lib/glucose/readings/samples';
+import type { ReadingPoint } from '@/lib/glucose/readings/slots';
 import { tableOf } from './table';
 import type { Sql } from './types';
 

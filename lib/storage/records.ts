@@ -1,9 +1,9 @@
 import type { DayNumber } from '@/lib/format/dates';
-import type { WindowForecast } from '@/lib/glucose/forecast';
+import type { WindowForecast } from '@/lib/glucose/forecast/forecast';
 import type { Insight } from '@/lib/glucose/insights/types';
-import type { DailyAnswer } from '@/lib/glucose/questions';
-import type { DayReport } from '@/lib/glucose/report';
-import type { DayScore } from '@/lib/glucose/score';
+import type { DailyAnswer } from '@/lib/glucose/insights/questions';
+import type { DayReport } from '@/lib/glucose/forecast/report';
+import type { DayScore } from '@/lib/glucose/review/score';
 import { dayRecords, type DayRecords } from './days';
 import { readingRecords, type ReadingRecords } from './readings';
 import { byDate, dateColumn, flagColumn, jsonColumn, listColumn, tableOf, type DatedTable } from './table';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { HEATMAP_SPANS } from '@/lib/glucose/heatmap';
+import { HEATMAP_SPANS } from '@/lib/glucose/review/heatmap';
 import { DEFAULT_SETTINGS, RANGE_BOUNDS, SETUP_STAGES, type Settings } from '@/lib/glucose/settings';
 
 export const SETTINGS_KEY = 'settings';

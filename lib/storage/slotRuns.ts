@@ -1,4 +1,4 @@
-import { SLOT_MINUTES, type Slot } from '@/lib/glucose/slots';
+import { SLOT_MINUTES, type Slot } from '@/lib/glucose/readings/slots';
 
 /** Consecutive slots: the first one's index and wall time, then each value, negated when carried. */
 type Run = [index: number, time: number, values: number[]];

@@ -1,12 +1,12 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { phoneDateAt } from '@/lib/glucose/calendar';
-import type { WindowForecast } from '@/lib/glucose/forecast';
-import { HISTORY_DAYS, type History, type Rules } from '@/lib/glucose/history';
+import type { WindowForecast } from '@/lib/glucose/forecast/forecast';
+import { HISTORY_DAYS, type History, type Rules } from '@/lib/glucose/readings/history';
 import type { Insight } from '@/lib/glucose/insights/types';
-import { answerableDates, type DailyAnswer } from '@/lib/glucose/questions';
-import type { Reading } from '@/lib/glucose/readings';
-import type { DayReport } from '@/lib/glucose/report';
-import type { DayScore } from '@/lib/glucose/score';
+import { answerableDates, type DailyAnswer } from '@/lib/glucose/insights/questions';
+import type { Reading } from '@/lib/glucose/readings/samples';
+import type { DayReport } from '@/lib/glucose/forecast/report';
+import type { DayScore } from '@/lib/glucose/review/score';
 import type { Records } from './records';
 
 /** What the screens of some dates draw on. */

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { fromDateKey } from '@/lib/format/dates';
-import { freshnessOf } from '@/lib/glucose/readings';
+import { freshnessOf } from '@/lib/glucose/readings/samples';
 import { at, DAY, feed, HOUR, MINUTE, sampleAt, TODAY } from '@/tests/support/fixtures';
 import { importedAt, inspectableApp } from '@/tests/support/stored';
 

@@ -1,4 +1,4 @@
-import { screenSamples } from '@/lib/glucose/readings';
+import { screenSamples } from '@/lib/glucose/readings/samples';
 import { failureOf, type HealthFailure } from '@/lib/health/types';
 import { piecesOf, syncStart } from './reach';
 import type { ImportProgress, SyncParts } from './types';

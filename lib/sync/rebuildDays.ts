@@ -1,8 +1,14 @@
 import { DAY_MS, type DayNumber } from '@/lib/format/dates';
 import { phoneDateAt } from '@/lib/glucose/calendar';
-import type { Rules } from '@/lib/glucose/history';
+import type { Rules } from '@/lib/glucose/readings/history';
 import { rulesKey } from '@/lib/glucose/settings';
-import { buildSlots, MAX_CARRIED_SLOTS, SLOT_MS, slotIndexAt, spliceSlots } from '@/lib/glucose/slots';
+import {
+  buildSlots,
+  MAX_CARRIED_SLOTS,
+  SLOT_MS,
+  slotIndexAt,
+  spliceSlots,
+} from '@/lib/glucose/readings/slots';
 import type { TimeSpan } from '@/lib/storage/readings';
 import type { Records } from '@/lib/storage/records';
 

@@ -1,7 +1,7 @@
 import { dateOf, datesFrom, wallTimeAt } from '@/lib/glucose/calendar';
-import { forecastFor, keepProvenance } from '@/lib/glucose/forecast';
-import type { History, Rules } from '@/lib/glucose/history';
-import { dayScoreOf } from '@/lib/glucose/score';
+import { forecastFor, keepProvenance } from '@/lib/glucose/forecast/forecast';
+import type { History, Rules } from '@/lib/glucose/readings/history';
+import { dayScoreOf } from '@/lib/glucose/review/score';
 import type { Records } from '@/lib/storage/records';
 
 /** Covers a first import, and all that the tabs show, in one go. */

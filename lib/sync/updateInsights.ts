@@ -1,5 +1,5 @@
 import { HOUR_MS, phoneDateAt } from '@/lib/glucose/calendar';
-import type { History } from '@/lib/glucose/history';
+import type { History } from '@/lib/glucose/readings/history';
 import { findPatterns } from '@/lib/glucose/insights/find';
 import { reconcile, visibleInsights } from '@/lib/glucose/insights/lifecycle';
 import type { Records } from '@/lib/storage/records';

@@ -1,11 +1,11 @@
 import { toMinutes } from '@/lib/format/times';
 import { dateOf, dayTypeOf, midnightOf, wallTimeAt } from '@/lib/glucose/calendar';
-import { forecastFor } from '@/lib/glucose/forecast';
-import type { History } from '@/lib/glucose/history';
+import { forecastFor } from '@/lib/glucose/forecast/forecast';
+import type { History } from '@/lib/glucose/readings/history';
 import { visibleInsights } from '@/lib/glucose/insights/lifecycle';
-import { matchFor } from '@/lib/glucose/matching';
-import { writeReport } from '@/lib/glucose/report';
-import { dayScoreOf } from '@/lib/glucose/score';
+import { matchFor } from '@/lib/glucose/forecast/matching';
+import { writeReport } from '@/lib/glucose/forecast/report';
+import { dayScoreOf } from '@/lib/glucose/review/score';
 import type { Records } from '@/lib/storage/records';
 
 export interface ReportMoment {

@@ -1,9 +1,15 @@
 import type { DayNumber } from '@/lib/format/dates';
-import { coveredTir } from '@/lib/glucose/forecast';
-import { History, MIN_USABLE_DAYS, type LivedWindow } from '@/lib/glucose/history';
-import { screenSamples, type GlucoseSample } from '@/lib/glucose/readings';
+import { coveredTir } from '@/lib/glucose/forecast/forecast';
+import { History, MIN_USABLE_DAYS, type LivedWindow } from '@/lib/glucose/readings/history';
+import { screenSamples, type GlucoseSample } from '@/lib/glucose/readings/samples';
 import { DEFAULT_SETTINGS } from '@/lib/glucose/settings';
-import { buildSlots, groupByDate, SLOT_MINUTES, type ReadingPoint, type Slot } from '@/lib/glucose/slots';
+import {
+  buildSlots,
+  groupByDate,
+  SLOT_MINUTES,
+  type ReadingPoint,
+  type Slot,
+} from '@/lib/glucose/readings/slots';
 import { WINDOWS, type WindowName } from '@/lib/glucose/windows';
 
 export interface Case {

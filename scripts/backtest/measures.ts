@@ -1,4 +1,4 @@
-import type { LivedWindow } from '@/lib/glucose/history';
+import type { LivedWindow } from '@/lib/glucose/readings/history';
 import { mean } from '@/lib/glucose/statistics';
 import type { Prediction } from './methods';
 

@@ -1,5 +1,11 @@
-import { basisOf, estimateFrom, forecastFor, findForecast, type Estimate } from '@/lib/glucose/forecast';
-import { outlookFrom, type Outlook } from '@/lib/glucose/outlook';
+import {
+  basisOf,
+  estimateFrom,
+  forecastFor,
+  findForecast,
+  type Estimate,
+} from '@/lib/glucose/forecast/forecast';
+import { outlookFrom, type Outlook } from '@/lib/glucose/forecast/outlook';
 import type { Case } from './cases';
 
 export type Prediction = Omit<Outlook, 'basisDays'>;

@@ -3,11 +3,11 @@ import { formatGlucoseRange } from '@/lib/format/glucose';
 import { formatPercent } from '@/lib/format/numbers';
 import { formatTimeSpan } from '@/lib/format/times';
 import { datesFrom } from '@/lib/glucose/calendar';
-import { findForecast, type WindowForecast } from '@/lib/glucose/forecast';
-import { heatmapOf, type HeatBlock } from '@/lib/glucose/heatmap';
-import { HISTORY_DAYS } from '@/lib/glucose/history';
-import { freshnessOf } from '@/lib/glucose/readings';
-import type { Measures } from '@/lib/glucose/score';
+import { findForecast, type WindowForecast } from '@/lib/glucose/forecast/forecast';
+import { heatmapOf, type HeatBlock } from '@/lib/glucose/review/heatmap';
+import { HISTORY_DAYS } from '@/lib/glucose/readings/history';
+import { freshnessOf } from '@/lib/glucose/readings/samples';
+import type { Measures } from '@/lib/glucose/review/score';
 import { WINDOWS } from '@/lib/glucose/windows';
 import type { Snapshot } from '@/lib/storage/snapshot';
 

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
-import { NO_ANSWERS } from '@/lib/glucose/questions';
+import { NO_ANSWERS } from '@/lib/glucose/insights/questions';
 import { appStorage } from '@/lib/storage/appStorage';
 import { at, isWeekend, MINUTE, samplesOf, TODAY } from '@/tests/support/fixtures';
 import { phone } from './phone';

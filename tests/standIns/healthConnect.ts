@@ -1,4 +1,4 @@
-import type { GlucoseSample } from '@/lib/glucose/readings';
+import type { GlucoseSample } from '@/lib/glucose/readings/samples';
 import type { HealthConnectApi, HealthConnectRecord } from '@/lib/health/healthConnect';
 
 export interface HealthConnectPhone {

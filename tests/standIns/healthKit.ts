@@ -1,4 +1,4 @@
-import type { GlucoseSample } from '@/lib/glucose/readings';
+import type { GlucoseSample } from '@/lib/glucose/readings/samples';
 import { GLUCOSE_TYPE, type HealthKitApi, type HealthKitSample } from '@/lib/health/healthKit';
 
 export interface HealthKitPhone {

@@ -1,8 +1,8 @@
 import { fromDateKey } from '@/lib/format/dates';
 import { midnightOf } from '@/lib/glucose/calendar';
-import { History } from '@/lib/glucose/history';
+import { History } from '@/lib/glucose/readings/history';
 import { DEFAULT_SETTINGS } from '@/lib/glucose/settings';
-import { buildSlots, groupByDate } from '@/lib/glucose/slots';
+import { buildSlots, groupByDate } from '@/lib/glucose/readings/slots';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { weekdayOf } from '@/lib/glucose/calendar';
-import { NO_ANSWERS } from '@/lib/glucose/questions';
+import { NO_ANSWERS } from './questions';
 import { historyOf, isWeekend, TODAY } from '@/tests/support/fixtures';
 import { findPatterns } from './find';
 

@@ -1,7 +1,7 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { formatPercent } from '@/lib/format/numbers';
 import { capitalise } from '@/lib/format/words';
-import type { History } from '@/lib/glucose/history';
+import type { History } from '@/lib/glucose/readings/history';
 import { atLeast, mean } from '@/lib/glucose/statistics';
 import { WINDOW_WORDS, WINDOWS, type WindowName } from '@/lib/glucose/windows';
 import { evidenceOf, MIN_EFFECT_POINTS, priorityOf, type DayTir } from './compare';

@@ -1,11 +1,17 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { roundHalfUp } from '@/lib/format/numbers';
 import { DAY_MINUTES } from '@/lib/format/times';
-import { datesFrom, dayTypeOf, type DayType } from './calendar';
-import type { History } from './history';
-import { isUsableDay, isWellCovered, SLOT_MINUTES, SLOTS_PER_DAY, type Slot } from './slots';
-import { mean, sum } from './statistics';
-import { tallyOf, type Tally } from './tally';
+import { datesFrom, dayTypeOf, type DayType } from '@/lib/glucose/calendar';
+import type { History } from '@/lib/glucose/readings/history';
+import {
+  isUsableDay,
+  isWellCovered,
+  SLOT_MINUTES,
+  SLOTS_PER_DAY,
+  type Slot,
+} from '@/lib/glucose/readings/slots';
+import { mean, sum } from '@/lib/glucose/statistics';
+import { tallyOf, type Tally } from '@/lib/glucose/readings/tally';
 
 export interface Measures {
   tir: number;

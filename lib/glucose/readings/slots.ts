@@ -1,7 +1,7 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { roundHalfUp } from '@/lib/format/numbers';
-import { dateOf, MINUTE_MS, type Span, type WallTime } from './calendar';
-import { atLeast } from './statistics';
+import { dateOf, MINUTE_MS, type Span, type WallTime } from '@/lib/glucose/calendar';
+import { atLeast } from '@/lib/glucose/statistics';
 
 /** Five minutes with a value. Every figure counts these, so that all sensors weigh alike. */
 export interface Slot {

@@ -1,10 +1,10 @@
 import type { DayNumber } from '@/lib/format/dates';
-import type { WallTime } from './calendar';
-import type { History, LivedWindow } from './history';
+import type { WallTime } from '@/lib/glucose/calendar';
+import type { History, LivedWindow } from '@/lib/glucose/readings/history';
 import { matchFor, type MatchKind } from './matching';
 import { Pool, weightOf } from './pool';
-import { coversSpan } from './slots';
-import { isAsleep, WINDOWS, windowSpan, type DatedWindow, type WindowName } from './windows';
+import { coversSpan } from '@/lib/glucose/readings/slots';
+import { isAsleep, WINDOWS, windowSpan, type DatedWindow, type WindowName } from '@/lib/glucose/windows';
 
 export const SPIKE_RISKS = ['low', 'medium', 'high'] as const;
 export type SpikeRisk = (typeof SPIKE_RISKS)[number];

@@ -1,11 +1,11 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { DAY_MINUTES } from '@/lib/format/times';
-import { datesFrom, type Span, type WallTime } from './calendar';
-import type { History } from './history';
+import { datesFrom, type Span, type WallTime } from '@/lib/glucose/calendar';
+import type { History } from '@/lib/glucose/readings/history';
 import { matchFor } from './matching';
 import { Pool, weightOf } from './pool';
-import { SLOT_MINUTES, type Slot } from './slots';
-import { livedSpan, windowAt } from './windows';
+import { SLOT_MINUTES, type Slot } from '@/lib/glucose/readings/slots';
+import { livedSpan, windowAt } from '@/lib/glucose/windows';
 
 export interface BandPoint {
   time: WallTime;

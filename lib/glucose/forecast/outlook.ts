@@ -1,13 +1,13 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { roundHalfUp } from '@/lib/format/numbers';
 import { DAY_MINUTES } from '@/lib/format/times';
-import { MINUTE_MS, wallTimeAt, type Span, type WallTime } from './calendar';
-import { MIN_USABLE_DAYS, type History } from './history';
+import { MINUTE_MS, wallTimeAt, type Span, type WallTime } from '@/lib/glucose/calendar';
+import { MIN_USABLE_DAYS, type History } from '@/lib/glucose/readings/history';
 import { Pool } from './pool';
-import { PLAUSIBLE_MGDL, type Reading } from './readings';
-import { SLOT_MINUTES, slotIndexAt, type Slot } from './slots';
-import { SPIKE_MGDL } from './tally';
-import { windowAt, windowSpan, type DatedWindow } from './windows';
+import { PLAUSIBLE_MGDL, type Reading } from '@/lib/glucose/readings/samples';
+import { SLOT_MINUTES, slotIndexAt, type Slot } from '@/lib/glucose/readings/slots';
+import { SPIKE_MGDL } from '@/lib/glucose/readings/tally';
+import { windowAt, windowSpan, type DatedWindow } from '@/lib/glucose/windows';
 
 export interface Outlook {
   p25: number;

@@ -1,8 +1,8 @@
 import type { DayNumber } from '@/lib/format/dates';
-import { dateOf, midnightOf, type Span } from './calendar';
+import { dateOf, midnightOf, type Span } from '@/lib/glucose/calendar';
 import { isUsableDay, type Slot, type SlotsByDate } from './slots';
 import { tallyOf, type Tally, type TargetRange } from './tally';
-import { WINDOWS, windowSpan, type WakeTimes, type WindowName } from './windows';
+import { WINDOWS, windowSpan, type WakeTimes, type WindowName } from '@/lib/glucose/windows';
 
 /** The settings that figures depend on. */
 export type Rules = TargetRange & WakeTimes;

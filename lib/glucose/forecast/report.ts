@@ -2,14 +2,14 @@ import type { DayNumber } from '@/lib/format/dates';
 import { glucosePlaceholder } from '@/lib/format/glucose';
 import { formatPercent, plural } from '@/lib/format/numbers';
 import { capitalise, decapitalise } from '@/lib/format/words';
-import type { DayType } from './calendar';
+import type { DayType } from '@/lib/glucose/calendar';
 import { hasLowsMarker, type WindowForecast } from './forecast';
-import { MIN_USABLE_DAYS } from './history';
-import type { Finding } from './insights/types';
+import { MIN_USABLE_DAYS } from '@/lib/glucose/readings/history';
+import type { Finding } from '@/lib/glucose/insights/types';
 import { MATCH_NOUNS } from './matching';
-import { greatest } from './statistics';
-import { SPIKE_MGDL } from './tally';
-import { WINDOW_WORDS } from './windows';
+import { greatest } from '@/lib/glucose/statistics';
+import { SPIKE_MGDL } from '@/lib/glucose/readings/tally';
+import { WINDOW_WORDS } from '@/lib/glucose/windows';
 
 export interface DayReport {
   date: DayNumber;

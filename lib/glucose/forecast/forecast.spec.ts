@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { historyOf, isWeekend, TODAY, wall } from '@/tests/support/fixtures';
-import { weekdayOf } from './calendar';
+import { weekdayOf } from '@/lib/glucose/calendar';
 import { forecastFor, hasLowsMarker, keepProvenance, spikeRiskOf } from './forecast';
 import { matchFor } from './matching';
 import { trackRecordOf } from './trackRecord';

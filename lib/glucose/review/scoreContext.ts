@@ -1,14 +1,21 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { roundHalfUp } from '@/lib/format/numbers';
 import { DAY_MINUTES } from '@/lib/format/times';
-import { calendarSpan, dayTypeOf, midnightOf, type DayType, type Span, type WallTime } from './calendar';
-import type { History } from './history';
+import {
+  calendarSpan,
+  dayTypeOf,
+  midnightOf,
+  type DayType,
+  type Span,
+  type WallTime,
+} from '@/lib/glucose/calendar';
+import type { History } from '@/lib/glucose/readings/history';
 import { dayScoreOf, exactPoints, FULL_POINTS, measuresOf, scoreOf, shownPoints } from './score';
 import type { DayScore, Measures } from './score';
-import { coversSpan, SLOT_MINUTES } from './slots';
-import { greatest, median } from './statistics';
-import { tallyOf, type Tally } from './tally';
-import { wakeTimeOn, WINDOWS, windowSpan, type WindowName } from './windows';
+import { coversSpan, SLOT_MINUTES } from '@/lib/glucose/readings/slots';
+import { greatest, median } from '@/lib/glucose/statistics';
+import { tallyOf, type Tally } from '@/lib/glucose/readings/tally';
+import { wakeTimeOn, WINDOWS, windowSpan, type WindowName } from '@/lib/glucose/windows';
 
 export type Cause = 'highs' | 'lows' | 'swings';
 

@@ -4,7 +4,7 @@ import { historyFrom, historyOf, MINUTE, pointsOf, TODAY, wall } from '@/tests/s
 import { plotOver } from './band';
 import { forecastFor } from './forecast';
 import { currentOutlook, outlookFrom } from './outlook';
-import { livedSpan } from './windows';
+import { livedSpan } from '@/lib/glucose/windows';
 
 beforeEach(() => void (process.env.TZ = 'UTC'));
 

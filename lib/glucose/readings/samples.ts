@@ -1,5 +1,5 @@
 import { roundHalfUp } from '@/lib/format/numbers';
-import { HOUR_MS, MINUTE_MS, phoneOffsetAt, wallTimeAt, type WallTime } from './calendar';
+import { HOUR_MS, MINUTE_MS, phoneOffsetAt, wallTimeAt, type WallTime } from '@/lib/glucose/calendar';
 import { levelOf, type Level, type TargetRange } from './tally';
 
 /** A value as the health store hands it over. Any field may be malformed. */

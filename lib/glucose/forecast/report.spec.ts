@@ -3,9 +3,9 @@ import { expect, it } from 'vitest';
 import { fillGlucosePlaceholders } from '@/lib/format/glucose';
 import { spikeRiskOf } from './forecast';
 import { MATCH_NOUNS } from './matching';
-import { QUESTION_WORDS } from './questions';
+import { QUESTION_WORDS } from '@/lib/glucose/insights/questions';
 import { writeReport } from './report';
-import { WINDOWS } from './windows';
+import { WINDOWS } from '@/lib/glucose/windows';
 
 const forecast = (window, { spikeDays = 0, lowDays = 0, tirEstimate = 0.8, dayType = 'weekday' } = {}) => ({
   window,

@@ -1,7 +1,7 @@
 import type { DayNumber } from '@/lib/format/dates';
-import { dayTypeOf, weekdayOf, type DayType } from './calendar';
-import { MIN_SLOTS_IN_AN_HOUR, MIN_USABLE_DAYS, type History } from './history';
-import { atLeast } from './statistics';
+import { dayTypeOf, weekdayOf, type DayType } from '@/lib/glucose/calendar';
+import { MIN_SLOTS_IN_AN_HOUR, MIN_USABLE_DAYS, type History } from '@/lib/glucose/readings/history';
+import { atLeast } from '@/lib/glucose/statistics';
 
 const SIMILAR_WITHIN_MGDL = 15;
 const MIN_SHARED_HOURS = 12;

@@ -1,6 +1,6 @@
 import { toDateKey, type DayNumber } from '@/lib/format/dates';
 import { DAY_MINUTES } from '@/lib/format/times';
-import { dateOf, type WallTime } from './calendar';
+import { dateOf, type WallTime } from '@/lib/glucose/calendar';
 
 export const QUESTIONS = ['exercise', 'alcohol', 'illness', 'stress', 'lateMeal'] as const;
 export type Question = (typeof QUESTIONS)[number];

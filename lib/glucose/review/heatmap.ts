@@ -1,9 +1,9 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { roundHalfUp } from '@/lib/format/numbers';
-import { datesFrom, dayTypeOf, type DayType } from './calendar';
-import { MIN_SLOTS_IN_AN_HOUR, type History } from './history';
-import { greatest } from './statistics';
-import { levelOf, type Level, type Tally, type TargetRange } from './tally';
+import { datesFrom, dayTypeOf, type DayType } from '@/lib/glucose/calendar';
+import { MIN_SLOTS_IN_AN_HOUR, type History } from '@/lib/glucose/readings/history';
+import { greatest } from '@/lib/glucose/statistics';
+import { levelOf, type Level, type Tally, type TargetRange } from '@/lib/glucose/readings/tally';
 
 export const HEATMAP_SPANS = [7, 14, 30] as const;
 export type HeatmapSpan = (typeof HEATMAP_SPANS)[number];

@@ -1,6 +1,6 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { TOLERANCE } from '@/lib/format/numbers';
-import type { Slot } from './slots';
+import type { Slot } from '@/lib/glucose/readings/slots';
 
 /** The 7 calendar days before a date count double. */
 export function weightOf(day: DayNumber, forDate: DayNumber): number {

@@ -1,9 +1,9 @@
 import type { DayNumber } from '@/lib/format/dates';
-import type { Span, WallTime } from './calendar';
+import type { Span, WallTime } from '@/lib/glucose/calendar';
 import { actualTirOf, findForecast, hasLowsMarker, isEarlyEstimate, type WindowForecast } from './forecast';
-import type { History, LivedWindow } from './history';
+import type { History, LivedWindow } from '@/lib/glucose/readings/history';
 import { Pool } from './pool';
-import { isAsleep, WINDOWS, type DatedWindow } from './windows';
+import { isAsleep, WINDOWS, type DatedWindow } from '@/lib/glucose/windows';
 
 /** How a window went. */
 export interface Outcome {

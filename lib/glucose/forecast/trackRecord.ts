@@ -1,6 +1,6 @@
 import { SPIKE_RISKS, type SpikeRisk, type WindowForecast } from './forecast';
-import type { History } from './history';
-import { sum } from './statistics';
+import type { History } from '@/lib/glucose/readings/history';
+import { sum } from '@/lib/glucose/statistics';
 
 export const MIN_TRACKED_WINDOWS = 7;
 const MIN_WINDOWS_PER_RISK = 4;

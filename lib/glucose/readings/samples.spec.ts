@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { at, HOUR, MINUTE, sampleAt, TODAY } from '@/tests/support/fixtures';
-import { freshnessOf, screenSamples } from './readings';
+import { freshnessOf, screenSamples } from './samples';
 
 const NOW = at(TODAY, 12);
 
