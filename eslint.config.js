@@ -19,8 +19,8 @@ const LAYERS = {
     pure: true,
     uses: ['lib/glucose', 'lib/format'],
     names: ['lib/health', 'lib/storage', 'lib/device'],
-    // Neither holds a platform's code: an error class, and a queue.
-    also: ['lib/health/types', 'lib/storage/turns'],
+    // None holds a platform's code: error classes, and a queue.
+    also: ['lib/health/types', 'lib/storage/errors', 'lib/storage/turns'],
   },
   'lib/state': { uses: FOLDERS.filter((folder) => folder.startsWith('lib/')) },
   'lib/ui': {},

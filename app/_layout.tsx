@@ -11,7 +11,8 @@ import { Toast } from '@/components/shell/Toast';
 import { launch, runApp } from '@/lib/state/lifecycle';
 import { deleteAllData } from '@/lib/state/settingsActions';
 import { hideToast, useAppState } from '@/lib/state/store';
-import { remedies, storeKind } from '@/lib/state/useProblems';
+import { storeKind, useSyncProblem } from '@/lib/state/useProblems';
+import { useSettings } from '@/lib/state/useSettings';
 import { useFontsReady } from '@/lib/ui/fonts';
 import { useLook } from '@/lib/ui/look';
 
@@ -20,6 +21,7 @@ void SplashScreen.preventAutoHideAsync();
 const BEHIND_SETUP = [
   '(tabs)',
   'settings',
+  'sources',
   'feedback',
   'notice',
   'day/[date]',
@@ -29,7 +31,7 @@ const BEHIND_SETUP = [
 
 /** The stored stage decides which screens exist, so a launch resumes wherever the user left off. */
 function Routes(): ReactElement {
-  const stage = useAppState((state) => state.settings.setupStage);
+  const stage = useSettings((settings) => settings.setupStage);
   const contentStyle = { backgroundColor: useLook().palette.page };
   const screenOf = { welcome: 'welcome', preferences: 'setup', import: 'importing', access: 'access' };
   return (
@@ -60,8 +62,8 @@ function Routes(): ReactElement {
 }
 
 function AppShell({ children }: { children: ReactNode }): ReactElement {
-  const unit = useAppState((state) => state.settings.unit);
-  const largerText = useAppState((state) => state.settings.largerText);
+  const unit = useSettings((settings) => settings.unit);
+  const largerText = useSettings((settings) => settings.largerText);
   const hour24 = useAppState((state) => state.hour24);
   const toast = useAppState((state) => state.toast);
   useEffect(() => SplashScreen.hide(), []);
@@ -73,25 +75,31 @@ function AppShell({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+/** For a fault that leaves nothing to show. Deleting is offered only where the stored data is the trouble. */
+function Unopened(): ReactElement | null {
+  const { problem, ...props } = useSyncProblem();
+  return (
+    problem && (
+      <CentredPage>
+        <ProblemMessage {...props} wording={wordingFor(problem, storeKind)} onRetry={launch}>
+          {(problem === 'unreadable' || problem === 'newer') && (
+            <DeleteAll storeName={STORE_NAMES[storeKind]} onDelete={deleteAllData} />
+          )}
+        </ProblemMessage>
+      </CentredPage>
+    )
+  );
+}
+
 export default function Root(): ReactElement | null {
   useEffect(runApp, []);
   const fontsReady = useFontsReady();
   const loaded = useAppState((state) => state.loaded);
-  const failure = useAppState((state) => (state.loaded ? null : state.storageFailure));
-  if (!fontsReady || !(loaded || failure)) return null;
-  return (
-    <AppShell>
-      {failure ? (
-        <CentredPage>
-          <ProblemMessage {...remedies} wording={wordingFor(failure, storeKind)} onRetry={launch}>
-            <DeleteAll storeName={STORE_NAMES[storeKind]} onDelete={deleteAllData} />
-          </ProblemMessage>
-        </CentredPage>
-      ) : (
-        <Routes />
-      )}
-    </AppShell>
+  const unopened = useAppState(
+    ({ fault, snapshot }) => fault !== null && (!loaded || (!snapshot && fault.kind === 'unreadable')),
   );
+  if (!fontsReady || !(loaded || unopened)) return null;
+  return <AppShell>{unopened ? <Unopened /> : <Routes />}</AppShell>;
 }
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {

@@ -7,17 +7,15 @@ import { CentredPage } from '@/components/shell/CentredPage';
 import { deleteAllData } from '@/lib/state/settingsActions';
 import { runFirstImport } from '@/lib/state/setupActions';
 import { useAppState } from '@/lib/state/store';
-import { remedies, storeKind } from '@/lib/state/useProblems';
+import { storeKind, useSyncProblem } from '@/lib/state/useProblems';
 
 export default function Importing(): ReactElement {
   const progress = useAppState((state) => state.progress) ?? { share: 0, samples: 0 };
-  const problem = useAppState(({ syncing, storageFailure, healthFailure }) =>
-    syncing ? null : (storageFailure ?? healthFailure),
-  );
+  const { problem, busy, ...props } = useSyncProblem();
   return (
     <CentredPage>
-      {problem ? (
-        <ProblemMessage {...remedies} wording={wordingFor(problem, storeKind)} onRetry={runFirstImport}>
+      {problem && !busy ? (
+        <ProblemMessage {...props} wording={wordingFor(problem, storeKind)} onRetry={runFirstImport}>
           {problem === 'unreadable' && (
             <DeleteAll storeName={STORE_NAMES[storeKind]} onDelete={deleteAllData} />
           )}

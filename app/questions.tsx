@@ -7,9 +7,10 @@ import { useQuestions } from '@/lib/state/useQuestions';
 
 export default function Questions(): ReactElement {
   const { days, due } = useQuestions();
+  const today = days[0].date;
   useEffect(() => {
-    if (due) noteQuestionsShown();
-  }, [due]);
+    if (due) noteQuestionsShown(today);
+  }, [due, today]);
   return (
     <Sheet label="Daily questions" onClose={goBack}>
       <QuestionsForm days={days} onAnswer={saveAnswer} onClose={goBack} />

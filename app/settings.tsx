@@ -15,32 +15,31 @@ import { PreferencesFields } from '@/components/settings/PreferencesFields';
 import { LeaveGuard } from '@/components/shell/LeaveGuard';
 import { openHelp } from '@/components/shell/links';
 import { SubPage } from '@/components/shell/SubPage';
+import { SourceList } from '@/components/sources/SourceList';
 import { appInfo, openSystemSettings } from '@/lib/state/device';
-import { changeSettings, deleteAllData } from '@/lib/state/settingsActions';
-import { showToast, useAppState } from '@/lib/state/store';
+import { changeSettings, changeView, deleteAllData, preferSource } from '@/lib/state/settingsActions';
+import { useAppState } from '@/lib/state/store';
 import { resync } from '@/lib/state/syncActions';
 import { useDataSummary } from '@/lib/state/useDataSummary';
 import { usePreferences } from '@/lib/state/usePreferences';
-import { remedies, storeKind, useSyncProblem } from '@/lib/state/useProblems';
+import { storeKind, useSyncProblem } from '@/lib/state/useProblems';
+import { useSettings } from '@/lib/state/useSettings';
 import { GAP } from '@/lib/ui/tokens';
 
 const LIST_CARD = { paddingVertical: GAP.small, gap: 0 };
 
 export default function Settings(): ReactElement {
-  const settings = useAppState((state) => state.settings);
+  const settings = useSettings((settings) => settings);
   const syncing = useAppState((state) => state.syncing);
   const notificationsAllowed = useAppState((state) => state.notificationsAllowed);
   const form = usePreferences();
   const { name, version } = appInfo();
-
-  async function saveRange(): Promise<void> {
-    if (await form.saveRange()) showToast({ text: 'Range saved. Your figures now use it.' });
-  }
+  const { value: totals, ...summary } = useDataSummary();
 
   return (
     <SubPage title="Settings">
       <PreferencesFields form={form}>
-        {form.rangeUnsaved && <PillButton label="Save range" onPress={saveRange} />}
+        {form.rangeUnsaved && <PillButton label="Save range" onPress={form.saveRange} />}
       </PreferencesFields>
       <NotificationFields
         settings={settings}
@@ -53,14 +52,19 @@ export default function Settings(): ReactElement {
           <ToggleRow
             label="Larger, stronger text"
             value={settings.largerText}
-            onChange={(largerText) => changeSettings({ largerText })}
+            onChange={(largerText) => changeView({ largerText })}
           />
         </Card>
       </Section>
+      {totals && (
+        <Section title="Sources">
+          <SourceList sources={totals.sources} preferred={settings.preferredSource} onPrefer={preferSource} />
+        </Section>
+      )}
       <Section title="Your data">
-        <ProblemBanner {...remedies} problem={useSyncProblem()} />
+        <ProblemBanner {...useSyncProblem()} />
         <Card>
-          <DataFacts {...useDataSummary()} />
+          <DataFacts totals={totals} {...summary} />
           <PillButton kind="outlined" icon="sync" label="Re-sync" busy={syncing} onPress={resync} />
           <DeleteAll storeName={STORE_NAMES[storeKind]} onDelete={deleteAllData} />
         </Card>

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Banner } from '@/components/common/Banner';
 import { PillButton } from '@/components/common/buttons';
 import { Card } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
@@ -10,9 +11,11 @@ import { PageTitle } from '@/components/shell/PageTitle';
 import { connectHealthStore } from '@/lib/state/setupActions';
 import { usePreferences } from '@/lib/state/usePreferences';
 import { storeKind } from '@/lib/state/useProblems';
+import { useSettings } from '@/lib/state/useSettings';
 
 export default function Setup(): ReactElement {
   const form = usePreferences();
+  const askingAgain = useSettings((settings) => settings.askingAgain);
   const [busy, setBusy] = useState(false);
 
   async function connect(): Promise<void> {
@@ -25,6 +28,14 @@ export default function Setup(): ReactElement {
   return (
     <Page>
       <PageTitle title="Set up" subtitle="You can change all of this later." />
+      {askingAgain && (
+        <Banner
+          tone="warn"
+          icon="alert-circle-outline"
+          title="Please check these settings"
+          text="Some of them could not be read, and now show a default. Your readings and answers are kept."
+        />
+      )}
       <PreferencesFields form={form} onLimitLeft={form.saveRange} />
       <Section title="Health access">
         <Card>

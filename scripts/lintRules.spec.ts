@@ -14,7 +14,7 @@ it.each([
   ['app/a.tsx', 'new XMLHttpRequest();'],
   ['lib/state/a.ts', 'console.log(120);'],
   ['lib/glucose/a.ts', "import { View } from 'react-native';"],
-  ['lib/glucose/a.ts', "import { migrate } from '../storage/migrations';"],
+  ['lib/glucose/a.ts', "import { upgradeFormat } from '../storage/migrations';"],
   ['lib/sync/a.ts', "import { appStorage } from '@/lib/storage/appStorage';"],
   ['components/a.tsx', "import { forecastFor } from '@/lib/glucose/forecast/forecast';"],
   ['components/a.tsx', "import { getState } from '@/lib/state/store';"],

@@ -9,10 +9,10 @@ import { SPAN_OPTIONS } from '@/components/heatmap/wording';
 import { Page } from '@/components/shell/Page';
 import { PageTitle } from '@/components/shell/PageTitle';
 import { usePullToSync } from '@/components/shell/usePullToSync';
-import { changeSettings } from '@/lib/state/settingsActions';
+import { changeView } from '@/lib/state/settingsActions';
 import { refresh } from '@/lib/state/syncActions';
 import { useHeatmap } from '@/lib/state/useHeatmap';
-import { remedies, useSyncProblem } from '@/lib/state/useProblems';
+import { useSyncProblem } from '@/lib/state/useProblems';
 
 export default function Heatmap(): ReactElement {
   const { heatmap, days, range } = useHeatmap();
@@ -22,12 +22,12 @@ export default function Heatmap(): ReactElement {
   return (
     <Page aboveTabs refreshControl={usePullToSync(refresh)} bottom={<CellPanel picker={picker} />}>
       <PageTitle title="Heatmap" />
-      <ProblemBanner {...remedies} problem={useSyncProblem()} />
+      <ProblemBanner {...useSyncProblem()} />
       <Segments
         label="Days shown"
         options={SPAN_OPTIONS}
         value={days}
-        onChange={(heatmapDays) => changeSettings({ heatmapDays })}
+        onChange={(heatmapDays) => changeView({ heatmapDays })}
       />
       <BlockBanners heatmap={heatmap} marked={marked} onMark={setMarked} />
       <Grid

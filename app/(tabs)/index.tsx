@@ -14,6 +14,7 @@ import { QuestionsCard } from '@/components/questions/QuestionsCard';
 import { Page } from '@/components/shell/Page';
 import { PageTitle } from '@/components/shell/PageTitle';
 import { usePullToSync } from '@/components/shell/usePullToSync';
+import { FeedNotices } from '@/components/sources/FeedNotices';
 import { LearningCard } from '@/components/today/LearningCard';
 import { NowCards } from '@/components/today/NowCards';
 import { ReportCard } from '@/components/today/ReportCard';
@@ -24,6 +25,7 @@ import { refresh } from '@/lib/state/syncActions';
 import { useInsights } from '@/lib/state/useInsights';
 import { remedies, useFeedProblem, useSyncProblem } from '@/lib/state/useProblems';
 import { useQuestions } from '@/lib/state/useQuestions';
+import { useSnapshot } from '@/lib/state/useSnapshot';
 import { useOutlook, useToday } from '@/lib/state/useToday';
 
 const MOST_INSIGHTS = 3;
@@ -41,16 +43,13 @@ function SyncButton(): ReactElement {
 }
 
 function Banners(): ReactElement {
-  const syncProblem = useSyncProblem();
   const feedProblem = useFeedProblem();
+  const { notices, sourceNames } = useSnapshot();
   return (
     <>
-      <ProblemBanner {...remedies} problem={syncProblem} />
-      {/* With access off, that is why there is no recent data. */}
-      <ProblemBanner
-        {...remedies}
-        problem={syncProblem === 'denied' || feedProblem === 'delayed' ? null : feedProblem}
-      />
+      <ProblemBanner {...useSyncProblem()} />
+      <ProblemBanner {...remedies} problem={feedProblem === 'delayed' ? null : feedProblem} />
+      <FeedNotices notices={notices} sourceNames={sourceNames} />
     </>
   );
 }

@@ -8,14 +8,14 @@ import { usePullToSync } from '@/components/shell/usePullToSync';
 import { dismissInsight, togglePin } from '@/lib/state/recordActions';
 import { refresh } from '@/lib/state/syncActions';
 import { useInsights } from '@/lib/state/useInsights';
-import { remedies, useSyncProblem } from '@/lib/state/useProblems';
+import { useSyncProblem } from '@/lib/state/useProblems';
 
 export default function Insights(): ReactElement {
   const { insights, usableDays } = useInsights();
   return (
     <Page aboveTabs refreshControl={usePullToSync(refresh)}>
       <PageTitle title="Insights" />
-      <ProblemBanner {...remedies} problem={useSyncProblem()} />
+      <ProblemBanner {...useSyncProblem()} />
       {insights.length === 0 && <NoInsights usableDays={usableDays} />}
       {insights.map((insight) => (
         <InsightCard key={insight.id} insight={insight} onTogglePin={togglePin} onDismiss={dismissInsight} />

@@ -10,7 +10,7 @@ import { PageFrame, usePageStyles } from '@/components/shell/Page';
 import { PageTitle } from '@/components/shell/PageTitle';
 import { usePullToSync } from '@/components/shell/usePullToSync';
 import { refresh } from '@/lib/state/syncActions';
-import { remedies, useSyncProblem } from '@/lib/state/useProblems';
+import { useSyncProblem } from '@/lib/state/useProblems';
 import { useScores } from '@/lib/state/useScores';
 import { useNewestTime } from '@/lib/state/useSnapshot';
 import { GAP } from '@/lib/ui/tokens';
@@ -20,7 +20,7 @@ export default function Score(): ReactElement {
   const header = (
     <Column gap="medium">
       <PageTitle title="Score" />
-      <ProblemBanner {...remedies} problem={useSyncProblem()} />
+      <ProblemBanner {...useSyncProblem()} />
       <ScoreCard context={context} until={useNewestTime()} />
       <TrendCard trend={trend} />
       {pastDays.length > 0 && <Overline style={{ marginTop: GAP.tight }}>Past days</Overline>}

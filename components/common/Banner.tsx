@@ -13,7 +13,7 @@ interface BannerProps {
   icon: IconName;
   title: string;
   text: string;
-  actions?: { label: string; onPress(): void }[];
+  actions?: { label: string; busy?: boolean; onPress(): void }[];
 }
 
 export function Banner({ tone, icon, title, text, actions = [] }: BannerProps): ReactElement {

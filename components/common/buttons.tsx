@@ -38,7 +38,14 @@ const useStyles = stylesFor(() => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  link: { minHeight: MIN_TARGET, minWidth: MIN_TARGET, justifyContent: 'center', maxWidth: '100%' },
+  link: {
+    minHeight: MIN_TARGET,
+    minWidth: MIN_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.small,
+    maxWidth: '100%',
+  },
 }));
 
 export function PillButton(
@@ -84,13 +91,16 @@ export function IconButton(
 
 export function TextButton({
   colour = 'accentInk',
+  busy,
   ...rest
-}: Omit<ButtonProps, 'busy'> & { colour?: Colour }): ReactElement {
+}: ButtonProps & { colour?: Colour }): ReactElement {
+  const { palette } = useLook();
   return (
-    <Tappable style={useStyles().link} {...rest}>
-      <Txt bold colour={colour}>
+    <Tappable aria-busy={busy} disabled={busy} style={useStyles().link} {...rest}>
+      <Txt bold colour={colour} style={{ flexShrink: 1 }}>
         {rest.label}
       </Txt>
+      {busy && <ActivityIndicator aria-hidden color={palette[colour]} />}
     </Tappable>
   );
 }

@@ -79,6 +79,23 @@ export function TickRow({ label, value, onChange }: ChoiceRowProps): ReactElemen
   );
 }
 
+export function OptionRow({
+  label,
+  chosen,
+  onPress,
+}: {
+  label: string;
+  chosen: boolean;
+  onPress(): void;
+}): ReactElement {
+  return (
+    <Tappable tick role="radio" aria-checked={chosen} label={label} style={useStyles().row} onPress={onPress}>
+      <Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} size={28} />
+      <RowText label={label} />
+    </Tappable>
+  );
+}
+
 export function Chevron(): ReactElement {
   return <Icon name="chevron-forward" colour="inkMuted" size={20} />;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { useFormats } from '@/components/common/formats';
 import { Note, Overline, Txt } from '@/components/common/Txt';
-import type { CurrentOutlook } from '@/lib/glucose/forecast/outlook';
+import type { Outlook } from '@/lib/glucose/forecast/outlook';
 import { GAP } from '@/lib/ui/tokens';
 import { outlookText, spikeChanceText } from './wording';
 
@@ -10,23 +10,23 @@ export function OutlookCard({
   outlook,
   detailed,
 }: {
-  outlook: CurrentOutlook;
+  outlook: Outlook;
   detailed?: boolean;
-}): ReactElement {
+}): ReactElement | null {
   const formats = useFormats();
-  const { start, figures } = outlookText(outlook, formats);
+  const { figures, reading } = outlook;
+  if (!figures || !reading) return null;
   return (
     <Card fill="accentWash" style={{ gap: GAP.tight }}>
-      <Overline colour="accentInk">Outlook to {formats.time(outlook.until)}</Overline>
+      <Overline colour="accentInk">Outlook</Overline>
       <Txt>
-        {start}
-        {'\n'}
-        <Txt bold>{figures}</Txt>
+        From your {formats.time(reading.time)} reading of {formats.glucose(reading.mgdl)}:{'\n'}
+        <Txt bold>{outlookText(figures, formats)}</Txt>
       </Txt>
-      {detailed && <Txt>{spikeChanceText(outlook, formats)}</Txt>}
+      {detailed && <Txt>{spikeChanceText(figures, formats)}</Txt>}
       <Note>
         {detailed
-          ? `It takes these hours on ${outlook.basisDays} of your past days, and moves each to start where you are now. Those days include all your usual care, so it says nothing of what would happen without it.`
+          ? `It takes these hours on ${figures.basisDays} of your past days, and moves each to start where you are now. Those days include all your usual care, so it says nothing of what would happen without it.`
           : 'From your past days, with all the usual care you took on them.'}
       </Note>
     </Card>

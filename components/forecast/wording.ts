@@ -1,7 +1,7 @@
 import type { Formats } from '@/components/common/formats';
 import { formatPercent, plural, roundHalfUp } from '@/lib/format/numbers';
 import type { GlucosePlot } from '@/lib/glucose/forecast/band';
-import type { CurrentOutlook } from '@/lib/glucose/forecast/outlook';
+import type { Projection } from '@/lib/glucose/forecast/bentDays';
 import { SPIKE_MGDL } from '@/lib/glucose/readings/tally';
 import { WINDOW_WORDS, type WindowName } from '@/lib/glucose/windows';
 import type { Outcome, ShownForecast, WindowStatus } from '@/lib/glucose/forecast/windowStatus';
@@ -72,14 +72,10 @@ function roughly(share: number): string {
   return percent === 100 ? 'over 95%' : `about ${percent}%`;
 }
 
-export function outlookText(outlook: CurrentOutlook, formats: Formats): { start: string; figures: string } {
-  const start = `From your ${formats.time(outlook.readingTime)} reading of ${formats.glucose(outlook.readingMgdl)}`;
-  return {
-    start: `${start}:`,
-    figures: `${formats.range(outlook.p25, outlook.p75)}, ${roughly(outlook.tirEstimate)} in range`,
-  };
+export function outlookText({ p25, p75, tirEstimate }: Projection, formats: Formats): string {
+  return `${formats.range(p25, p75)}, ${roughly(tirEstimate)} in range`;
 }
 
-export function spikeChanceText({ spikeChance }: CurrentOutlook, formats: Formats): string {
+export function spikeChanceText({ spikeChance }: Projection, formats: Formats): string {
   return `Chance of being over ${formats.glucose(SPIKE_MGDL)} at some point: ${roughly(spikeChance)}.`;
 }

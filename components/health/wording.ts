@@ -2,7 +2,7 @@ export const STORE_NAMES = { appleHealth: 'Apple Health', healthConnect: 'Health
 
 export type StoreKind = keyof typeof STORE_NAMES;
 
-export type Remedy = 'openSettings' | 'install' | 'update' | 'retry' | 'help';
+export type Remedy = 'openSettings' | 'install' | 'update' | 'retry' | 'help' | 'sources';
 
 export const REMEDY_LABELS: Record<Remedy, string> = {
   openSettings: 'Open Settings',
@@ -10,12 +10,14 @@ export const REMEDY_LABELS: Record<Remedy, string> = {
   update: 'Update Health Connect',
   retry: 'Try again',
   help: 'Get help',
+  sources: 'See sources',
 };
 
 export interface Wording {
   title: string;
   text: string;
   remedies: Remedy[];
+  showsCause?: boolean;
 }
 
 export type Problem = keyof ReturnType<typeof wordingsFor>;
@@ -48,6 +50,11 @@ function wordingsFor(kind: StoreKind) {
       text: 'It opens a moment after you unlock the phone.',
       remedies: ['retry'],
     },
+    interrupted: {
+      title: 'The sync was interrupted',
+      text: `${store} stops sharing when you leave this app. Access is still on.`,
+      remedies: ['retry'],
+    },
     rateLimited: {
       title: `${store} is busy`,
       text: 'It limits how often apps may read. Try again in a few minutes.',
@@ -77,6 +84,13 @@ function wordingsFor(kind: StoreKind) {
       title: 'Your stored data could not be read',
       text: 'Nothing has been deleted. Try again, or restart the phone. If that does not help, “Delete all data” starts afresh.',
       remedies: ['retry'],
+      showsCause: true,
+    },
+    program: {
+      title: 'The app ran into an error',
+      text: 'The fault is in the app, and nothing has been deleted. Some figures may be out of date. If it keeps happening, please send us the cause.',
+      remedies: ['retry'],
+      showsCause: true,
     },
     newer: {
       title: 'Your data is from a newer version',
@@ -87,6 +101,11 @@ function wordingsFor(kind: StoreKind) {
       title: noRecentData,
       text: `${store} has no glucose readings from the last 30 days. Your CGM’s app has to be set to write them there.`,
       remedies: ['help'],
+    },
+    noneCount: {
+      title: noRecentData,
+      text: `None of the glucose values from ${store} could be taken for a working sensor’s.`,
+      remedies: ['sources', 'help'],
     },
     stopped: {
       title: noRecentData,

@@ -4,7 +4,13 @@ import { Card } from '@/components/common/Card';
 import { ToggleRow } from '@/components/common/rows';
 import { Section } from '@/components/common/Section';
 import { TimeBox } from '@/components/common/TimeBox';
-import type { Settings } from '@/lib/glucose/settings';
+
+interface Settings {
+  reportTime: string;
+  reportTimeChosen: boolean;
+  notifyReport: boolean;
+  notifyInsights: boolean;
+}
 
 interface NotificationFieldsProps {
   settings: Settings;

@@ -17,3 +17,7 @@ export function openInsight({ id }: { id: string }): void {
 export function openHelp(): void {
   router.push('/help');
 }
+
+export function openSources(): void {
+  router.push('/sources');
+}

@@ -8,7 +8,7 @@ import { Note, Txt } from '@/components/common/Txt';
 import { isOffScale } from '@/lib/format/glucose';
 import { formatAge } from '@/lib/format/times';
 import type { WallTime } from '@/lib/glucose/calendar';
-import type { LatestReading } from '@/lib/glucose/readings/samples';
+import type { LatestReading } from '@/lib/glucose/readings/latest';
 import type { Level } from '@/lib/glucose/readings/tally';
 import { GAP } from '@/lib/ui/tokens';
 

@@ -4,6 +4,7 @@ import { formatDate, formatDates, formatPastDate, fromDateKey, parseDateKey } fr
 import { feedbackBody, feedbackErrors } from './feedback';
 import { fillGlucosePlaceholders, formatGlucose, formatGlucoseRange, glucosePlaceholder } from './glucose';
 import { formatPercent, parseDecimal, roundHalfUp } from './numbers';
+import { sourceNames } from './sources';
 import { formatAge, formatTime, formatTimeSpan } from './times';
 
 describe('glucose', () => {
@@ -135,4 +136,30 @@ describe('feedback', () => {
       '<b>&cc=x</b> 100%\n\nPlease reply to: a@b.example',
     );
   });
+});
+
+it('gives each source a readable name of its own', () => {
+  const ids = [
+    'com.dexcom.g7',
+    'tk.glucodata',
+    'com.A1B2.loopkit.Loop',
+    'org.example.cgm_bridge.android',
+    'cgm',
+    '',
+    'app.dexcom.g7',
+  ];
+  const sources = [
+    ...ids.map((id) => ({ id, ownName: null })),
+    { id: 'com.apple.Health', ownName: 'Health' },
+  ];
+  expect([...sourceNames(sources).values()]).toEqual([
+    'Dexcom G7',
+    'Juggluco',
+    'Loop',
+    'Example CGM Bridge',
+    'CGM',
+    'Unnamed app',
+    'Dexcom G7 (2)',
+    'Health',
+  ]);
 });

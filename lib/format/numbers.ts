@@ -17,8 +17,9 @@ export function formatPercent(share: number): string {
   return `${percent}%`;
 }
 
+/** Not `toLocaleString`, whose first call loads locale data and takes tens of milliseconds. */
 export function formatCount(count: number): string {
-  return count.toLocaleString('en-US');
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 export function plural(count: number, noun: string): string {

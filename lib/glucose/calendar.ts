@@ -1,4 +1,4 @@
-import type { DayNumber } from '@/lib/format/dates';
+import { DAY_MS, type DayNumber } from '@/lib/format/dates';
 import { DAY_MINUTES } from '@/lib/format/times';
 
 /** A time on the wall clock, as minutes since 1970-01-01 00:00 local time. */
@@ -36,6 +36,10 @@ export function phoneDateAt(epochMs: number): DayNumber {
   return dateOf(wallTimeAt(epochMs));
 }
 
+export function utcDayAt(epochMs: number): DayNumber {
+  return Math.floor(epochMs / DAY_MS);
+}
+
 export function midnightOf(date: DayNumber): WallTime {
   return date * DAY_MINUTES;
 }
@@ -55,5 +59,7 @@ export function dayTypeOf(date: DayNumber): DayType {
 
 /** Both ends included. */
 export function datesFrom(first: DayNumber, last: DayNumber): DayNumber[] {
-  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
+  const dates: DayNumber[] = [];
+  for (let date = first; date <= last; date++) dates.push(date);
+  return dates;
 }

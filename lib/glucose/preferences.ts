@@ -7,9 +7,10 @@ import {
 } from '@/lib/format/glucose';
 import { parseDecimal } from '@/lib/format/numbers';
 import { formatTime, toMinutes } from '@/lib/format/times';
-import { RANGE_BOUNDS } from './settings';
 import type { TargetRange } from '@/lib/glucose/readings/tally';
 import { NIGHT_STARTS, type WakeTimes } from './windows';
+
+export const RANGE_BOUNDS = { min: 54, max: 300 };
 
 /** The unit, target range and wake times while they are being edited. */
 export interface PreferencesForm {

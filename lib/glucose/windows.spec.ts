@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { TODAY, wall } from '@/tests/support/fixtures';
 import { toHhmm } from '@/lib/format/times';
-import { DEFAULT_SETTINGS } from './settings';
+import { DEFAULT_SETTINGS } from '@/lib/storage/settings';
 import { isAsleep, windowAt, WINDOWS, windowSpan } from './windows';
 
 const FRIDAY = TODAY + 2;

@@ -97,6 +97,20 @@ describe.each([
     expect((await readWeek(source)).map(({ id }) => id)).toEqual(samples.map(({ id }) => id));
   });
 
+  it('marks what was typed in', async () => {
+    const { source } = await connected(make([sampleAt(NOW - 1, 90, { manual: true }), sampleAt(NOW)]));
+    expect((await readWeek(source)).map(({ manual }) => Boolean(manual))).toEqual([true, false]);
+  });
+
+  it('no longer returns a deleted sample', async () => {
+    const samples = [sampleAt(NOW - 1), sampleAt(NOW)];
+    const { source, phone } = await connected(make(samples));
+    expect(await readWeek(source)).toHaveLength(2);
+    if (phone) phone.samples.pop();
+    else samples[1].leavesAt = NOW;
+    expect(await readWeek(source)).toMatchObject([{ id: samples[0].id }]);
+  });
+
   it('returns nothing from an empty store', async () => {
     expect(await readWeek((await connected(make([]))).source)).toEqual([]);
   });
@@ -164,6 +178,17 @@ describe('Health Connect alone', () => {
     phone.allows = true;
     expect(await source.requestPermission()).toBe('denied');
     phone.granted = true;
+    expect(await source.hasPermission()).toBe('granted');
+  });
+
+  it('marks a meter’s blood sample as manual', async () => {
+    const { source } = android([sampleAt(NOW, 90, { fromMeter: true })], { granted: true });
+    expect(await readWeek(source)).toMatchObject([{ manual: true }]);
+  });
+
+  it('refuses a read from behind another app, though permission stands', async () => {
+    const { source } = android([], { granted: true, behind: true, hasBackgroundReads: false });
+    await expect(readWeek(source)).rejects.toMatchObject({ failure: 'denied' });
     expect(await source.hasPermission()).toBe('granted');
   });
 

@@ -33,13 +33,18 @@ function permissionIn(granted: readonly { accessType: string; recordType: string
   return found ? 'granted' : 'denied';
 }
 
-function toSample({ time, zoneOffset, level, metadata }: HealthConnectRecord): GlucoseSample {
+/** RECORDING_METHOD_MANUAL_ENTRY and SpecimenSource.CAPILLARY_BLOOD. Importing them would load the native module. */
+const TYPED_IN = 3;
+const FROM_A_FINGER = 2;
+
+function toSample({ time, zoneOffset, level, specimenSource, metadata }: HealthConnectRecord): GlucoseSample {
   return {
     id: metadata?.id ?? '',
     timestamp: time,
     valueMgdl: level.inMilligramsPerDeciliter,
     source: metadata?.dataOrigin ?? '',
     offsetMinutes: zoneOffset ? zoneOffset.totalSeconds / 60 : undefined,
+    manual: metadata?.recordingMethod === TYPED_IN || specimenSource === FROM_A_FINGER,
   };
 }
 
@@ -55,7 +60,7 @@ export function createHealthConnectSource(api: HealthConnectApi): HealthSource {
       initialised ||= await api.initialize();
       return await work();
     } catch (error) {
-      throw error instanceof HealthError ? error : new HealthError(failureFor(error));
+      throw error instanceof HealthError ? error : new HealthError(failureFor(error), { cause: error });
     }
   }
 

@@ -27,6 +27,8 @@ function toSample({ uuid, startDate, quantity, sourceRevision, metadata }: Healt
     timestamp: startDate.toJSON(),
     valueMgdl: quantity,
     source: sourceRevision.source.bundleIdentifier,
+    sourceName: sourceRevision.source.name,
+    manual: Boolean(metadata?.HKWasUserEntered),
     offsetMinutes: zone ? tzOffset(zone, startDate) : undefined,
   };
 }
@@ -40,7 +42,7 @@ export function createHealthKitSource(api: HealthKitApi): HealthSource {
       // The store can stay sealed for a moment after unlocking, so the message counts too.
       const sealed =
         /protected health data/i.test(String(error)) || !(await api.isProtectedDataAvailableAsync());
-      throw new HealthError(sealed ? 'locked' : 'failed');
+      throw new HealthError(sealed ? 'locked' : 'failed', { cause: error });
     }
   }
 

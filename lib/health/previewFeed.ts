@@ -1,11 +1,12 @@
+import { HOUR_MS, MINUTE_MS } from '@/lib/glucose/calendar';
 import { FAKE_MODES, type FakeMode, type FakeSample } from './FakeHealthSource';
 import { seededSamples } from './seededSamples';
 import type { HealthStoreKind } from './types';
 
-/** A recorded trace as the preview server hands it over: each reading's wall clock as epoch ms, and its value. */
+/** A recorded trace as the preview server hands it over. */
 export interface PreviewTrace {
   name: string;
-  rows: [wallMs: number, mgdl: number, source: string, lateByMs: number][];
+  samples: FakeSample[];
 }
 
 export interface PreviewFeed {
@@ -16,27 +17,53 @@ export interface PreviewFeed {
   identity: string;
 }
 
-const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 const WEEK_MS = 7 * DAY_MS;
 
 /** Keeps each reading's weekday and time of day, in the browser's zone, and ends no earlier than now. */
-function movedUpToNow({ name, rows }: PreviewTrace, now: number): Pick<PreviewFeed, 'samples' | 'identity'> {
-  const last = rows.reduce((latest, [wallMs]) => Math.max(latest, wallMs), -Infinity);
-  const wallNow = now - new Date(now).getTimezoneOffset() * 60_000;
-  const weeks = Math.ceil((wallNow - last) / WEEK_MS);
-  const samples = rows.map(([wallMs, valueMgdl, source, lateByMs], row) => {
-    const time = new Date(new Date(wallMs + weeks * WEEK_MS).toISOString().replace('Z', ''));
+function movedUpToNow(trace: PreviewTrace, now: number): Pick<PreviewFeed, 'samples' | 'identity'> {
+  const wallMsOf = ({ timestamp, offsetMinutes = 0 }: FakeSample): number => {
+    const time = new Date(timestamp);
+    return +time + (offsetMinutes || -time.getTimezoneOffset()) * MINUTE_MS;
+  };
+  const last = trace.samples.reduce((latest, sample) => Math.max(latest, wallMsOf(sample)), -Infinity);
+  const wallNow = now - new Date(now).getTimezoneOffset() * MINUTE_MS;
+  const weeks = Math.max(0, Math.ceil((wallNow - last) / WEEK_MS));
+  const samples = trace.samples.map((sample) => {
+    const time = new Date(new Date(wallMsOf(sample) + weeks * WEEK_MS).toISOString().replace('Z', ''));
+    const moved = (epochMs?: number): number | undefined =>
+      epochMs && epochMs + +time - Date.parse(sample.timestamp);
     return {
-      id: `row-${row}`,
+      ...sample,
       timestamp: time.toISOString(),
-      valueMgdl,
-      source,
-      arrivesAt: +time + lateByMs,
+      offsetMinutes: undefined,
+      arrivesAt: moved(sample.arrivesAt),
+      leavesAt: moved(sample.leavesAt),
     };
   });
-  return { samples, identity: `${name}+${weeks}` };
+  return { samples, identity: `${trace.name}+${weeks}` };
 }
+
+/** How each `feed` choice changes a sample, given its age. */
+const FEEDS: Record<string, (sample: FakeSample, ageMs: number) => FakeSample[]> = {
+  dexcom: (sample) => [
+    { ...sample, source: 'com.dexcom.g7', arrivesAt: Date.parse(sample.timestamp) + 3 * HOUR_MS },
+  ],
+  stopped: (sample, ageMs) => (ageMs >= 5 * HOUR_MS ? [sample] : []),
+  two: (sample) => [
+    sample,
+    {
+      ...sample,
+      id: `second-${sample.id}`,
+      source: 'tk.glucodata',
+      valueMgdl: Math.max(40, sample.valueMgdl - 40),
+    },
+  ],
+  faulty: (sample, ageMs) => [
+    ageMs > 2 * HOUR_MS && ageMs < 7 * HOUR_MS ? { ...sample, valueMgdl: 110 } : sample,
+    { ...sample, id: `mmol-${sample.id}`, source: 'com.example.bridge', valueMgdl: sample.valueMgdl / 18 },
+  ],
+};
 
 /** The stand-in that the preview's address asks for. docs/development.md lists the choices. */
 export function previewFeed(
@@ -48,17 +75,13 @@ export function previewFeed(
   const days = Number(query.get('days') ?? 45);
   const feed = query.get('feed');
   const from = new Date(now).setHours(-24 * days, 0, 0, 0);
-  const to = feed === 'stopped' ? now - 5 * HOUR_MS : now + 2 * DAY_MS;
+  const to = now + 2 * DAY_MS;
   const base = trace
     ? movedUpToNow(trace, now)
     : { samples: seededSamples({ from, to }), identity: 'seeded' };
   const samples = base.samples
     .filter(({ timestamp }) => Date.parse(timestamp) >= from && Date.parse(timestamp) <= to)
-    .map((sample) =>
-      feed === 'dexcom'
-        ? { ...sample, source: 'Sample Dexcom', arrivesAt: Date.parse(sample.timestamp) + 3 * HOUR_MS }
-        : sample,
-    );
+    .flatMap((sample) => FEEDS[feed ?? '']?.(sample, now - Date.parse(sample.timestamp)) ?? sample);
   const onIphone = query.get('phone') === 'ios' || mode === 'silent' || mode === 'locked';
   return {
     mode,

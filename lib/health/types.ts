@@ -10,14 +10,19 @@ export type HealthFailure =
   | 'outdated'
   /** iOS seals its store while the phone is locked. */
   | 'locked'
+  /** Android refuses reads while the app is not in front, unless it may read in the background. */
+  | 'interrupted'
   | 'rateLimited'
   | 'tooLarge'
   | 'timedOut'
   | 'failed';
 
 export class HealthError extends Error {
-  constructor(readonly failure: HealthFailure) {
-    super(`Health store: ${failure}`);
+  constructor(
+    readonly failure: HealthFailure,
+    options?: ErrorOptions,
+  ) {
+    super(`Health store: ${failure}`, options);
   }
 }
 

@@ -1,12 +1,13 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
-import { attempt, sync } from './services';
+import { attempt } from './faults';
+import { sync } from './services';
 
 const TASK = 'sync-glucose';
 
 TaskManager.defineTask(TASK, async () => {
   const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
-  return (await attempt(() => sync.refresh({ inBackground: true }))) ? Success : Failed;
+  return (await attempt(sync.refresh)) ? Success : Failed;
 });
 
 /** The system may refuse, and opening the app does all that the task does, so a refusal is let pass. */

@@ -4,11 +4,13 @@ import { MINUTE_MS, phoneDateAt, wallTimeAt } from '@/lib/glucose/calendar';
 import { healthStore } from '@/lib/health/store';
 import { appStorage } from '@/lib/storage/appStorage';
 import { startBackgroundRefresh } from './backgroundTask';
-import { attempt, showStored, sync } from './services';
+import { attempt } from './faults';
+import { showStored, sync } from './services';
 import { planNotifications } from './settingsActions';
 import { runFirstImport } from './setupActions';
 import { getState, initialState, setState } from './store';
-import { refresh } from './syncActions';
+import { recompute, refresh } from './syncActions';
+import { currentSettings } from './useSettings';
 
 const TICK_MS = 5000;
 const SYNC_EVERY_MS = 5 * MINUTE_MS;
@@ -22,7 +24,7 @@ function refreshNow(): Promise<unknown> {
 
 /** On opening the app, and on coming back to it. */
 async function resume(): Promise<void> {
-  const { setupStage } = getState().settings;
+  const { setupStage } = currentSettings();
   if (setupStage === 'import' || setupStage === 'access') await runFirstImport();
   if (setupStage !== 'done') return;
   await Promise.all([refreshNow(), planNotifications({ ask: false }), startBackgroundRefresh()]);
@@ -34,12 +36,7 @@ function keepTime(): void {
   const { snapshot, now: shown } = getState();
   if (wallTimeAt(now) === wallTimeAt(shown)) return;
   setState({ now, hour24: uses24HourClock() });
-  if (snapshot && snapshot.today !== phoneDateAt(now)) void turnDate();
-}
-
-/** Stored data stays readable when nothing more can be written. */
-async function turnDate(): Promise<void> {
-  if (!(await attempt(sync.recompute))) await attempt(showStored);
+  if (snapshot && snapshot.today !== phoneDateAt(now)) void recompute();
 }
 
 export async function launch(): Promise<void> {
@@ -47,10 +44,11 @@ export async function launch(): Promise<void> {
   lastRefreshAt = phoneClock.now();
   await attempt(async () => {
     if (healthStore.replacesStoredData) await sync.eraseAll();
-    const { setupStage, lastSyncAt } = await appStorage.settings();
-    const isNewDay =
-      lastSyncAt !== null && phoneDateAt(Date.parse(lastSyncAt)) !== phoneDateAt(phoneClock.now());
-    await (setupStage === 'done' && isNewDay ? turnDate() : showStored());
+    if ((await appStorage.settings.load()).setupStage !== 'done') return setState({ loaded: true });
+    const now = phoneClock.now();
+    const { analysedAt, analysedOn } = await sync.read(({ progress }) => progress.get());
+    const isCurrent = analysedAt !== null && analysedAt <= now && analysedOn === phoneDateAt(now);
+    await (isCurrent ? sync.read((records) => showStored(records, now)) : recompute());
   });
   if (getState().loaded) await resume();
 }
@@ -62,7 +60,7 @@ export function runApp(): () => void {
     if (AppState.currentState === 'background') return;
     keepTime();
     const isDue = Math.abs(phoneClock.now() - lastRefreshAt) >= SYNC_EVERY_MS;
-    if (isDue && getState().settings.setupStage === 'done') void refreshNow();
+    if (isDue && currentSettings().setupStage === 'done') void refreshNow();
   }, TICK_MS);
   const subscription = AppState.addEventListener('change', (status) => {
     if (status !== 'active' || !getState().loaded) return;

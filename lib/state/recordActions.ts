@@ -1,52 +1,48 @@
 import { phoneClock } from '@/lib/device/clock';
 import { toDateKey, type DayNumber } from '@/lib/format/dates';
 import { phoneDateAt } from '@/lib/glucose/calendar';
-import { actOn, DISMISSAL_DAYS, type InsightAction } from '@/lib/glucose/insights/lifecycle';
+import { DISMISSAL_DAYS } from '@/lib/glucose/insights/lifecycle';
+import { answerableDates, type Question } from '@/lib/glucose/insights/questions';
 import type { Insight } from '@/lib/glucose/insights/types';
-import { answerableDates, answersOn, type Question } from '@/lib/glucose/insights/questions';
-import { appStorage } from '@/lib/storage/appStorage';
-import { attemptSave, showStored, sync } from './services';
-import { changeSettings } from './settingsActions';
-import { showToast } from './store';
+import type { Records } from '@/lib/storage/records';
+import { loadEntries } from '@/lib/storage/snapshot';
+import type { Edit } from '@/lib/sync/edits';
+import { attempt, attemptSave } from './faults';
+import { sync } from './services';
+import { changeView } from './settingsActions';
+import { getState, setState, showToast } from './store';
+import { recompute } from './syncActions';
 
-function today(): DayNumber {
-  return phoneDateAt(phoneClock.now());
+async function showEntries(records: Records): Promise<void> {
+  const { snapshot } = getState();
+  if (snapshot) setState({ snapshot: { ...snapshot, ...(await loadEntries(records, snapshot.today)) } });
 }
 
-function changeInsight(id: string, action: InsightAction): Promise<boolean> {
-  return attemptSave(async () => {
-    await appStorage.write(async ({ insights }) => {
-      const all = await insights.all();
-      await insights.replaceAll(all.map((one) => (one.id === id ? actOn(one, action, today()) : one)));
-    });
-    await showStored();
-  });
+/** Shows the edit as soon as it is stored. What depends on it follows. */
+async function save(edit: Edit): Promise<boolean> {
+  if (!(await attemptSave(() => sync.save(edit)))) return false;
+  await attempt(() => sync.read(showEntries));
+  void recompute();
+  return true;
 }
 
 export function togglePin({ id, pinned }: Insight): void {
-  void changeInsight(id, pinned ? 'unpin' : 'pin');
+  void save({ of: 'insights', ids: [id], action: pinned ? 'unpin' : 'pin' });
 }
 
 export async function dismissInsight({ id }: Insight): Promise<void> {
-  if (!(await changeInsight(id, 'dismiss'))) return;
-  showToast({ text: `Hidden for ${DISMISSAL_DAYS} days.`, undo: () => void changeInsight(id, 'restore') });
+  if (!(await save({ of: 'insights', ids: [id], action: 'dismiss' }))) return;
+  const undo = (): void => void save({ of: 'insights', ids: [id], action: 'restore' });
+  showToast({ text: `Hidden for ${DISMISSAL_DAYS} days.`, undo });
 }
 
 /** Null takes an answer back. */
-export async function saveAnswer(date: DayNumber, question: Question, answer: boolean | null): Promise<void> {
-  if (!answerableDates(today()).includes(date))
-    return showToast({ text: 'That day can no longer be edited.' });
-  await attemptSave(async () => {
-    await appStorage.write(async ({ answers, progress }) => {
-      const earlier = answersOn(await answers.between(date, date), date);
-      const answeredAt = new Date(phoneClock.now()).toISOString();
-      await answers.save([{ ...earlier, [question]: answer, date, answeredAt }]);
-      await progress.change({ insightsAt: null });
-    });
-    await sync.recompute();
-  });
+export function saveAnswer(date: DayNumber, question: Question, answer: boolean | null): void {
+  if (answerableDates(phoneDateAt(phoneClock.now())).includes(date))
+    void save({ of: 'answer', date, question, answer });
+  else showToast({ text: 'That day can no longer be edited.' });
 }
 
-export function noteQuestionsShown(): void {
-  void changeSettings({ questionsShownOn: toDateKey(today()) });
+export function noteQuestionsShown(date: DayNumber): void {
+  void changeView({ questionsShownOn: toDateKey(date) });
 }

@@ -1,37 +1,45 @@
 import { scheduler } from '@/lib/device/notifications';
-import { applySettings, rulesKey, type Settings } from '@/lib/glucose/settings';
 import { appStorage } from '@/lib/storage/appStorage';
+import type { Settings } from '@/lib/storage/settings';
 import { stopBackgroundRefresh } from './backgroundTask';
-import { attempt, attemptSave, sync } from './services';
-import { getState, initialState, setState, showToast } from './store';
+import { attempt, attemptSave, explainFailure } from './faults';
+import { sync } from './services';
+import { initialState, setState, showToast } from './store';
+import { recompute } from './syncActions';
+import { currentSettings } from './useSettings';
+
+type ViewSettings = Pick<Settings, 'unit' | 'largerText' | 'heatmapDays' | 'questionsShownOn'>;
 
 export async function planNotifications({ ask }: { ask: boolean }): Promise<void> {
   setState({ notificationsAllowed: await scheduler.permission({ ask }).catch(() => false) });
   await attempt(sync.planNotifications);
 }
 
-/** Shows the change at once, and takes it back if it cannot be saved. */
-export async function changeSettings(change: Partial<Settings>): Promise<boolean> {
-  const before = getState().settings;
-  const after = applySettings(before, change);
-  setState({ settings: after });
-  if (!(await attemptSave(() => appStorage.changeSettings(change)))) {
-    setState({ settings: before });
-    return false;
-  }
-  if (before.setupStage !== 'done') return true;
-  if (rulesKey(before) !== rulesKey(after)) void attempt(sync.recompute);
-  const planned = ['reportTime', 'notifyReport', 'notifyInsights'] as const;
-  if (planned.some((field) => before[field] !== after[field])) {
-    void planNotifications({ ask: Boolean(change.notifyReport || change.notifyInsights) });
-  }
+/** For settings on which nothing stored or scheduled depends. */
+export function changeView(change: Partial<ViewSettings>): Promise<boolean> {
+  return attemptSave(() => appStorage.settings.change(change));
+}
+
+/** Resolves to whether the change was saved. `confirmation` shows only once the figures follow it. */
+export async function changeSettings(change: Partial<Settings>, confirmation?: string): Promise<boolean> {
+  const wasSetUp = currentSettings().setupStage === 'done';
+  const saved = await attemptSave(() => appStorage.settings.change(change));
+  if (!saved || !wasSetUp) return saved;
+  void planNotifications({ ask: Boolean(change.notifyReport || change.notifyInsights) });
+  void recompute().then((applied) => {
+    if (!applied) explainFailure('Saved, but your figures may not follow it yet');
+    else if (confirmation) showToast({ text: confirmation });
+  });
   return true;
 }
 
+export function preferSource(source: { id: string; name: string } | null): void {
+  const confirmation = source ? `Your figures now use ${source.name} first.` : 'No source is preferred now.';
+  void changeSettings({ preferredSource: source?.id ?? null }, confirmation);
+}
+
 export async function deleteAllData(): Promise<void> {
-  if (!(await attempt(sync.eraseAll))) {
-    return showToast({ text: 'Not everything could be deleted. Please try again.' });
-  }
+  if (!(await attempt(sync.eraseAll))) return explainFailure('Not everything could be deleted');
   setState({ ...initialState(), loaded: true });
   await stopBackgroundRefresh();
 }

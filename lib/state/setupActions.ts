@@ -1,10 +1,11 @@
 import { phoneClock } from '@/lib/device/clock';
 import { healthStore } from '@/lib/health/store';
-import { failureOf, type HealthFailure } from '@/lib/health/types';
+import type { HealthFailure } from '@/lib/health/types';
 import { startBackgroundRefresh } from './backgroundTask';
 import { changeSettings, planNotifications } from './settingsActions';
-import { setState } from './store';
+import { getState, setState } from './store';
 import { refresh } from './syncActions';
+import { currentSettings } from './useSettings';
 
 const NEEDS_ACCESS: readonly unknown[] = ['denied', 'missing', 'outdated'] satisfies HealthFailure[];
 
@@ -15,23 +16,22 @@ export function acceptNotice(): Promise<boolean> {
   });
 }
 
-/** Any other failure leaves the stage as it is, for another try. */
+/** A failed import that stored readings opens the app on them, and later syncs bring the rest. */
 export async function runFirstImport(): Promise<void> {
-  const failure = await refresh();
-  if (NEEDS_ACCESS.includes(failure)) await changeSettings({ setupStage: 'access' });
-  else if ((!failure || failure === 'tooLarge') && (await changeSettings({ setupStage: 'done' }))) {
+  const result = await refresh();
+  const canOpen = result?.failure === null || Boolean(getState().snapshot?.lately.newest);
+  // All data was deleted meanwhile.
+  if (currentSettings().setupStage === 'welcome') return;
+  if (!canOpen && NEEDS_ACCESS.includes(result?.failure)) await changeSettings({ setupStage: 'access' });
+  if (canOpen && (await changeSettings({ setupStage: 'done' }))) {
     await startBackgroundRefresh();
     await planNotifications({ ask: true });
   }
 }
 
 export async function connectHealthStore(): Promise<void> {
-  const answer = await healthStore.source.requestPermission().catch(failureOf);
-  if (answer !== 'granted' && answer !== 'unknown') {
-    setState({ healthFailure: answer });
-    await changeSettings({ setupStage: 'access' });
-    return;
-  }
+  // Whatever stops the request stops the import too, which reports it.
+  await healthStore.source.requestPermission().catch(() => {});
   setState({ healthFailure: null });
-  if (await changeSettings({ setupStage: 'import' })) await runFirstImport();
+  if (await changeSettings({ setupStage: 'import', askingAgain: false })) await runFirstImport();
 }

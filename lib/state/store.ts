@@ -1,9 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { phoneClock, uses24HourClock } from '@/lib/device/clock';
-import { DEFAULT_SETTINGS, type Settings } from '@/lib/glucose/settings';
 import type { HealthFailure } from '@/lib/health/types';
 import type { Snapshot } from '@/lib/storage/snapshot';
-import type { StorageFailure } from '@/lib/storage/types';
+import type { StorageFailure } from '@/lib/storage/errors';
 import type { ImportProgress } from '@/lib/sync/types';
 
 export interface ToastMessage {
@@ -11,10 +10,15 @@ export interface ToastMessage {
   undo?(): void;
 }
 
+/** A failure of storage, or an error in the app's own code. */
+export interface Fault {
+  kind: StorageFailure | 'program';
+  cause: string;
+}
+
 export interface AppState {
   /** False until the settings and, after setup, the snapshot have been read. */
   loaded: boolean;
-  settings: Settings;
   snapshot: Snapshot | null;
   /** Moves on with each minute and each sync. */
   now: number;
@@ -22,7 +26,7 @@ export interface AppState {
   syncing: boolean;
   progress: ImportProgress | null;
   healthFailure: HealthFailure | null;
-  storageFailure: StorageFailure | null;
+  fault: Fault | null;
   notificationsAllowed: boolean;
   toast: ToastMessage | null;
 }
@@ -30,14 +34,13 @@ export interface AppState {
 export function initialState(): AppState {
   return {
     loaded: false,
-    settings: DEFAULT_SETTINGS,
     snapshot: null,
     now: phoneClock.now(),
     hour24: uses24HourClock(),
     syncing: false,
     progress: null,
     healthFailure: null,
-    storageFailure: null,
+    fault: null,
     notificationsAllowed: true,
     toast: null,
   };

@@ -1,31 +1,41 @@
 import { healthStore } from '@/lib/health/store';
-import type { HealthFailure } from '@/lib/health/types';
-import { appStorage } from '@/lib/storage/appStorage';
 import type { RefreshOptions } from '@/lib/sync/createSync';
-import { attempt, sync } from './services';
-import { getState, setState, showToast } from './store';
+import type { ImportResult } from '@/lib/sync/types';
+import { phoneClock } from '@/lib/device/clock';
+import { attempt } from './faults';
+import { showStored, sync } from './services';
+import { setState, showToast } from './store';
+
+/** Runs work that ends in an analysis. Should it fail, what is stored still shows, beside the fault. */
+async function analysing(work: () => Promise<unknown>): Promise<boolean> {
+  const worked = await attempt(work);
+  if (worked) setState({ fault: null });
+  else await attempt(() => sync.read((records) => showStored(records, phoneClock.now())));
+  return worked;
+}
+
+export function recompute(): Promise<boolean> {
+  return analysing(sync.recompute);
+}
 
 let running = 0;
 
-/** Resolves to what went wrong, if anything. `erased` means that all data was deleted meanwhile. */
-export async function refresh(
-  options?: RefreshOptions,
-): Promise<HealthFailure | 'storage' | 'erased' | null> {
+/** Null after a fault, or when all data was deleted meanwhile. */
+export async function refresh(options?: RefreshOptions): Promise<ImportResult | null> {
+  let result: ImportResult | null = null;
   running++;
   setState({ syncing: true });
-  try {
-    const stored = await attempt(async () => {
-      setState({ healthFailure: await sync.refresh(options), storageFailure: null });
-    });
-    if (!stored) return 'storage';
-    return (await appStorage.settings()).setupStage === 'welcome' ? 'erased' : getState().healthFailure;
-  } finally {
-    if (--running === 0) setState({ syncing: false, progress: null });
-  }
+  await analysing(async () => {
+    result = await sync.refresh(options);
+    setState({ healthFailure: result?.failure ?? null });
+  });
+  if (--running === 0) setState({ syncing: false, progress: null });
+  return result;
 }
 
 export async function resync(): Promise<void> {
-  if (!(await refresh({ deep: true }))) showToast({ text: 'The last 30 days are up to date.' });
+  if ((await refresh({ deep: true }))?.failure === null)
+    showToast({ text: 'The last 30 days are up to date.' });
 }
 
 /** Asks for access again, where the system still puts the question, and syncs. */

@@ -1,20 +1,30 @@
-import type { ReadingTotals } from '@/lib/storage/readings';
+import type { SourceSummary } from '@/lib/glucose/readings/verdicts';
+import { sum } from '@/lib/glucose/statistics';
 import type { Records } from '@/lib/storage/records';
 import type { Snapshot } from '@/lib/storage/snapshot';
 import { useAppState } from './store';
-import { useStored } from './useStored';
+import { useSnapshot } from './useSnapshot';
+import { useStored, type Stored } from './useStored';
 
-interface Totals extends ReadingTotals {
+interface Totals {
+  sources: SourceSummary[];
+  readings: number;
+  skipped: number;
   usableDays: number;
 }
 
-async function loadTotals(records: Records, { today }: Snapshot): Promise<Totals> {
-  return { ...(await records.readings.totals()), usableDays: await records.days.countUsableBefore(today) };
+async function loadTotals(records: Records, { today, takenAt }: Snapshot): Promise<Totals> {
+  const sources = await records.sources.summaries(takenAt);
+  return {
+    sources,
+    readings: sum(sources.map(({ stored }) => stored)),
+    skipped: await records.readings.countSkipped(),
+    usableDays: await records.days.countUsableBefore(today),
+  };
 }
 
-export function useDataSummary(): { totals: Totals | null; lastSyncAgeMs: number | null } {
-  const lastSyncAgeMs = useAppState(({ now, settings: { lastSyncAt } }) =>
-    lastSyncAt === null ? null : now - Date.parse(lastSyncAt),
-  );
-  return { totals: useStored(loadTotals).value, lastSyncAgeMs };
+export function useDataSummary(): Stored<Totals> & { lastSyncAgeMs: number | null } {
+  const { lastSyncAt } = useSnapshot().progress;
+  const now = useAppState((state) => state.now);
+  return { ...useStored(loadTotals), lastSyncAgeMs: lastSyncAt === null ? null : now - lastSyncAt };
 }

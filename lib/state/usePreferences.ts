@@ -9,12 +9,13 @@ import {
 } from '@/lib/glucose/preferences';
 import type { TargetRange } from '@/lib/glucose/readings/tally';
 import type { WakeTimes } from '@/lib/glucose/windows';
-import { changeSettings } from './settingsActions';
+import { changeSettings, changeView } from './settingsActions';
 import { useAppState } from './store';
+import { useSettings } from './useSettings';
 
 /** The form that Setup and Settings share. The unit and wake times save at once, the range on request. */
 export function usePreferences(): PreferencesForm {
-  const settings = useAppState((state) => state.settings);
+  const settings = useSettings((settings) => settings);
   const hour24 = useAppState((state) => state.hour24);
   const [typed, setTyped] = useState<Partial<RangeText>>({});
   /** An unsaved range that was typed in the other unit. */
@@ -45,14 +46,14 @@ export function usePreferences(): PreferencesForm {
         setCarried(range);
         setTyped({});
       }
-      void changeSettings({ unit });
+      void changeView({ unit });
     },
 
     typeLimit: (field, text) => setTyped({ ...typed, [field]: text }),
 
     async saveRange() {
       setChecked(!range);
-      if (!range || !(await changeSettings(range))) return false;
+      if (!range || !(await changeSettings(range, 'Range saved. Your figures now use it.'))) return false;
       setCarried(null);
       setTyped((latest) => (latest === typed ? {} : latest));
       return true;

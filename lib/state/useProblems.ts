@@ -1,32 +1,41 @@
 import { MINUTE_MS } from '@/lib/glucose/calendar';
-import { freshnessOf } from '@/lib/glucose/readings/samples';
+import { freshnessOf } from '@/lib/glucose/readings/latest';
 import { healthStore } from '@/lib/health/store';
 import type { HealthFailure, HealthStoreKind } from '@/lib/health/types';
-import type { StorageFailure } from '@/lib/storage/types';
+import { useAppState, type AppState, type Fault } from './store';
 import { openHealthSettings, reconnect } from './syncActions';
-import { useAppState, type AppState } from './store';
 
-export type SyncProblem = HealthFailure | StorageFailure;
-export type FeedProblem = 'empty' | 'stopped' | 'delayed';
+export type FeedProblem = 'empty' | 'noneCount' | 'stopped' | 'delayed';
+
+export interface SyncProblem {
+  problem: HealthFailure | Fault['kind'] | null;
+  cause?: string;
+  busy: boolean;
+}
 
 export const storeKind: HealthStoreKind = healthStore.kind;
 
 /** What a problem's banner can offer. */
 export const remedies = { kind: storeKind, onOpenSettings: openHealthSettings, onRetry: reconnect };
 
-export function useSyncProblem(): SyncProblem | null {
-  return useAppState(
-    ({ storageFailure, healthFailure, settings }) =>
-      storageFailure ?? (settings.accessLost ? 'denied' : healthFailure),
+/** The newest news wins: what the last sync ran into comes before what an earlier one concluded. */
+export function useSyncProblem(): SyncProblem & typeof remedies {
+  const fault = useAppState((state) => state.fault);
+  const failure = useAppState(
+    ({ healthFailure, snapshot }) => healthFailure ?? (snapshot?.progress.accessLost ? 'denied' : null),
   );
+  const busy = useAppState((state) => state.syncing && Boolean(fault ?? failure));
+  return { ...remedies, problem: fault?.kind ?? failure, cause: fault?.cause, busy };
 }
 
-function feedProblem({ snapshot, settings, syncing, now }: AppState): FeedProblem | null {
+function feedProblem({ snapshot, syncing, now }: AppState): FeedProblem | null {
+  // With access off, that is why there is no recent data.
+  if (!snapshot || snapshot.progress.accessLost) return null;
   // After a while away, the cached newest reading is old only until the sync lands.
-  const catchingUp = syncing && now - Date.parse(settings.lastSyncAt ?? '') > 15 * MINUTE_MS;
-  if (!snapshot || catchingUp) return null;
-  if (!snapshot.newest) return 'empty';
-  const freshness = freshnessOf(snapshot.newest, now);
+  if (syncing && now - (snapshot.progress.lastSyncAt ?? 0) > 15 * MINUTE_MS) return null;
+  const { newest } = snapshot.lately;
+  if (!newest) return snapshot.sourceNames.size > 0 ? 'noneCount' : 'empty';
+  const freshness = freshnessOf(newest, now);
   return freshness === 'stopped' || freshness === 'delayed' ? freshness : null;
 }
 

@@ -4,13 +4,13 @@ import {
   questionDayOn,
   type QuestionDay,
 } from '@/lib/glucose/insights/questions';
-import { useAppState } from './store';
+import { useSettings } from './useSettings';
 import { useSnapshot, useWallTime } from './useSnapshot';
 
 /** `days` holds today and the two days before it. */
 export function useQuestions(): { days: QuestionDay[]; due: boolean } {
   const { today, answers } = useSnapshot();
-  const shownOn = useAppState((state) => state.settings.questionsShownOn);
+  const shownOn = useSettings((settings) => settings.questionsShownOn);
   return {
     days: answerableDates(today).map((date) => questionDayOn(answers, date)),
     due: areQuestionsDue(useWallTime(), shownOn, answers),

@@ -17,6 +17,6 @@ export function useWallTime(): WallTime {
 
 /** The time of the newest reading, which today's score runs to. */
 export function useNewestTime(): WallTime | null {
-  const { newest } = useSnapshot();
+  const { newest } = useSnapshot().lately;
   return newest && wallTimeAt(newest.epochMs, newest.offsetMinutes);
 }

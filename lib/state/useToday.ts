@@ -4,13 +4,14 @@ import { toMinutes } from '@/lib/format/times';
 import { plotOver, type GlucosePlot } from '@/lib/glucose/forecast/band';
 import { calendarSpan, midnightOf, wallTimeAt, type WallTime } from '@/lib/glucose/calendar';
 import { MIN_USABLE_DAYS } from '@/lib/glucose/readings/history';
-import { currentOutlook, type CurrentOutlook } from '@/lib/glucose/forecast/outlook';
-import { latestOf, type LatestReading } from '@/lib/glucose/readings/samples';
+import { currentOutlook, type Outlook } from '@/lib/glucose/forecast/outlook';
+import { latestOf, type LatestReading } from '@/lib/glucose/readings/latest';
 import type { DayReport } from '@/lib/glucose/forecast/report';
 import type { TargetRange } from '@/lib/glucose/readings/tally';
 import { livedSpan } from '@/lib/glucose/windows';
 import { windowStatusesOn, type WindowStatus } from '@/lib/glucose/forecast/windowStatus';
 import { useAppState } from './store';
+import { useSettings } from './useSettings';
 import { useSnapshot } from './useSnapshot';
 
 export interface TodayView {
@@ -30,16 +31,16 @@ export interface TodayView {
   plot: GlucosePlot;
 }
 
-export function useOutlook(): CurrentOutlook | null {
-  const { history, newest } = useSnapshot();
+export function useOutlook(): Outlook {
+  const { history, lately } = useSnapshot();
   const now = useAppState((state) => state.now);
-  return useMemo(() => currentOutlook(history, newest, now), [history, newest, now]);
+  return useMemo(() => currentOutlook(history, lately, now), [history, lately, now]);
 }
 
 export function useToday(): TodayView {
-  const { today, history, forecasts, reports, scores, newest } = useSnapshot();
+  const { today, history, forecasts, reports, scores, lately } = useSnapshot();
   const now = useAppState((state) => state.now);
-  const reportMinute = useAppState((state) => toMinutes(state.settings.reportTime));
+  const reportMinute = useSettings((settings) => toMinutes(settings.reportTime));
   const time = wallTimeAt(now);
   const usable = history.usableBefore(today);
   const newestUsable = usable[usable.length - 1];
@@ -51,7 +52,7 @@ export function useToday(): TodayView {
     () => plotOver(history, fromMidnight ? calendarSpan(today) : livedSpan(today, history.rules)),
     [history, today, fromMidnight],
   );
-  const latest = latestOf(newest, history.rules, now);
+  const latest = latestOf(lately.newest, history.rules, now);
   const score = scores.find(({ date }) => date === today)?.score ?? null;
   return {
     today,

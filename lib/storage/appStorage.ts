@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import { createStorage } from './createStorage';
-import type { SqlFile, Storage } from './types';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { createStorage, type Storage } from './createStorage';
+import type { SqlFile, SqlValue } from './sql';
 
 const FILE_NAME = 'glucose.db';
 
@@ -9,11 +9,31 @@ const FILE_NAME = 'glucose.db';
 const file: SqlFile = {
   async open() {
     const database = await openDatabaseAsync(FILE_NAME);
+    /** Kept, since preparing and finalising are each a trip to the native side. */
+    const prepared = new Map<string, SQLiteStatement>();
+
+    async function all<Row>(query: string, ...params: SqlValue[]): Promise<Row[]> {
+      const statement = prepared.get(query) ?? (await database.prepareAsync(query));
+      prepared.set(query, statement);
+      try {
+        return await (await statement.executeAsync<Row>(params)).getAllAsync();
+      } catch (error) {
+        prepared.delete(query);
+        // Finalising a failed statement reports the same error again.
+        await statement.finalizeAsync().catch(() => {});
+        throw error;
+      }
+    }
+
     return {
+      all,
       exec: (script) => database.execAsync(script),
-      run: async (statement, ...params) => void (await database.runAsync(statement, params)),
-      all: (query, ...params) => database.getAllAsync(query, params),
-      close: () => database.closeAsync(),
+      run: async (...call) => void (await all(...call)),
+      async close() {
+        for (const statement of prepared.values()) await statement.finalizeAsync();
+        prepared.clear();
+        await database.closeAsync();
+      },
     };
   },
   async remove() {

@@ -1,37 +1,45 @@
-import { applySettings, type Settings } from '@/lib/glucose/settings';
-import { migrate } from './migrations';
+import { rejectAsStorageError } from './errors';
+import { upgradeFormat } from './migrations';
 import { recordsOn, type Records } from './records';
-import { parseSettings, serialiseSettings, SETTINGS_KEY } from './settings';
+import { createSettingsStore, type KeyValueStore, type SettingsStore } from './settingsStore';
+import type { OpenSql, SqlFile } from './sql';
 import { inTransaction } from './transaction';
 import { takingTurns } from './turns';
-import { StorageError, type KeyValueStore, type SqlFile, type Storage } from './types';
+
+/** Calls take turns. A failure of the database or the settings store rejects with a StorageError. */
+export interface Storage {
+  settings: SettingsStore;
+  read<T>(work: (records: Records) => Promise<T>): Promise<T>;
+  /** All of the work is saved, or none of it. */
+  write<T>(work: (records: Records) => Promise<T>): Promise<T>;
+  /** Deletes the database file and the settings. */
+  erase(): Promise<void>;
+}
 
 interface Connection {
-  sql: Awaited<ReturnType<SqlFile['open']>>;
+  sql: OpenSql;
   records: Records;
 }
 
-function asStorageError(cause: unknown): StorageError {
-  if (cause instanceof StorageError) return cause;
-  const full = /is full|SQLITE_FULL|no space|out of space|quota/i.test(String(cause));
-  return new StorageError(full ? 'full' : 'unreadable', { cause });
+function withStorageErrors(sql: OpenSql): OpenSql {
+  return {
+    exec: (script) => sql.exec(script).catch(rejectAsStorageError),
+    run: (...call) => sql.run(...call).catch(rejectAsStorageError),
+    all: (...call) => sql.all<never>(...call).catch(rejectAsStorageError),
+    close: () => sql.close().catch(rejectAsStorageError),
+  };
 }
 
 /** The database opens on first use; if that fails, the next use tries again. */
 export function createStorage(file: SqlFile, keyValues: KeyValueStore): Storage {
   const inTurn = takingTurns();
   let connection: Connection | null = null;
-  let settings: Settings | null = null;
-
-  function guarded<T>(work: () => Promise<T>): Promise<T> {
-    return inTurn(work).catch((error: unknown) => Promise.reject(asStorageError(error)));
-  }
 
   async function connect(): Promise<Connection> {
     if (connection) return connection;
-    const sql = await file.open();
+    const sql = await file.open().then(withStorageErrors, rejectAsStorageError);
     try {
-      await migrate(sql);
+      await upgradeFormat(sql);
     } catch (error) {
       await sql.close();
       throw error;
@@ -39,37 +47,27 @@ export function createStorage(file: SqlFile, keyValues: KeyValueStore): Storage 
     return (connection = { sql, records: recordsOn(sql) });
   }
 
-  async function loadSettings(): Promise<Settings> {
-    return (settings ??= parseSettings(await keyValues.getItem(SETTINGS_KEY)));
+  async function transact<T>(work: (records: Records) => Promise<T>): Promise<T> {
+    const { sql, records } = await connect();
+    return inTransaction(sql, () => work(records));
+  }
+
+  // Settings lie outside the database. The mark is committed first, so a crash costs only a recomputation.
+  const settings = createSettingsStore(keyValues, (changes, save) =>
+    inTurn(() => transact(({ stale }) => stale.mark(...changes)).then(save)),
+  );
+
+  // Dropped tables would stay readable in free pages, so the file itself goes.
+  async function removeFile(): Promise<void> {
+    await connection?.sql.close();
+    connection = null;
+    await file.remove().catch(rejectAsStorageError);
   }
 
   return {
-    settings: () => guarded(loadSettings),
-
-    changeSettings: (change) =>
-      guarded(async () => {
-        const next = applySettings(await loadSettings(), change);
-        await keyValues.setItem(SETTINGS_KEY, serialiseSettings(next));
-        return (settings = next);
-      }),
-
-    read: (work) => guarded(async () => work((await connect()).records)),
-
-    write: (work) =>
-      guarded(async () => {
-        const { sql, records } = await connect();
-        return inTransaction(sql, () => work(records));
-      }),
-
-    // Dropped tables would stay readable in free pages, so the file itself goes.
-    erase: () =>
-      guarded(async () => {
-        await connection?.sql.close();
-        connection = null;
-        await file.remove();
-        // On iOS, clear() would put the settings folder back into iCloud backups.
-        await keyValues.multiRemove([SETTINGS_KEY]);
-        settings = null;
-      }),
+    settings,
+    read: (work) => inTurn(async () => work((await connect()).records)),
+    write: (work) => inTurn(() => transact(work)),
+    erase: () => settings.erase(() => inTurn(removeFile)),
   };
 }

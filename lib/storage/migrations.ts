@@ -1,5 +1,6 @@
+import { StorageError } from './errors';
+import type { Sql } from './sql';
 import { inTransaction } from './transaction';
-import { StorageError, type Sql } from './types';
 
 /** Migration n takes `user_version` from n − 1 to n. Once released, one is never edited: add the next. */
 export const MIGRATIONS: readonly string[] = [
@@ -95,9 +96,62 @@ export const MIGRATIONS: readonly string[] = [
     insightsAt INTEGER
   );
   `,
+  `
+  ALTER TABLE readings RENAME TO oldReadings;
+  CREATE TABLE readings (
+    epochMs INTEGER NOT NULL,
+    valueMgdl NUMERIC NOT NULL,
+    id TEXT NOT NULL UNIQUE,
+    timestamp TEXT GENERATED ALWAYS AS (strftime('%Y-%m-%dT%H:%M:%fZ', epochMs / 1000.0, 'unixepoch')) VIRTUAL,
+    offsetMinutes INTEGER NOT NULL,
+    source TEXT NOT NULL,
+    manual INTEGER NOT NULL,
+    PRIMARY KEY (epochMs, valueMgdl, id)
+  ) WITHOUT ROWID;
+  -- An offset of 0 gives way to the one that the phone's zone had at the time.
+  INSERT INTO readings (epochMs, valueMgdl, id, source, manual, offsetMinutes)
+    SELECT epochMs, valueMgdl, id, source, 0,
+      iif(offsetMinutes = 0, (unixepoch(epochMs / 1000, 'unixepoch', 'localtime') - epochMs / 1000) / 60, offsetMinutes)
+    FROM oldReadings ORDER BY epochMs;
+  DROP TABLE oldReadings;
+
+  ALTER TABLE sources RENAME name TO id;
+  ALTER TABLE sources ADD ownName TEXT;
+  CREATE TABLE verdicts (
+    utcDay INTEGER NOT NULL,
+    source TEXT NOT NULL,
+    verdict TEXT NOT NULL,
+    readings INTEGER NOT NULL,
+    PRIMARY KEY (utcDay, source, verdict)
+  ) WITHOUT ROWID;
+  CREATE TABLE present (id INTEGER PRIMARY KEY CHECK (id = 1), lately TEXT NOT NULL, notices TEXT NOT NULL);
+
+  ALTER TABLE reports DROP settled;
+
+  CREATE TABLE stale (
+    what TEXT NOT NULL,
+    first INTEGER NOT NULL,
+    last INTEGER NOT NULL,
+    PRIMARY KEY (what, first, last)
+  ) WITHOUT ROWID;
+  INSERT INTO stale SELECT value, 0, 999999 FROM json_each('["slots", "outcomes", "forecasts", "insights"]');
+
+  -- With no progress, the next sync reads the last 30 days again, and so learns which samples are manual.
+  DROP TABLE progress;
+  CREATE TABLE progress (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    lastSyncAt INTEGER,
+    readTo INTEGER,
+    unread TEXT NOT NULL,
+    accessLost INTEGER NOT NULL,
+    analysedAt INTEGER,
+    analysedOn TEXT,
+    insightsAt INTEGER
+  );
+  `,
 ];
 
-export async function migrate(sql: Sql, migrations: readonly string[] = MIGRATIONS): Promise<void> {
+export async function upgradeFormat(sql: Sql, migrations: readonly string[] = MIGRATIONS): Promise<void> {
   const [{ user_version: version }] = await sql.all<{ user_version: number }>('PRAGMA user_version');
   if (version > migrations.length) throw new StorageError('newer');
   for (let next = version + 1; next <= migrations.length; next++) {

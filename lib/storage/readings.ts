@@ -1,119 +1,106 @@
-import { DAY_MS } from '@/lib/format/dates';
-import type { Reading } from '@/lib/glucose/readings/samples';
-import type { ReadingPoint } from '@/lib/glucose/readings/slots';
-import { tableOf } from './table';
-import type { Sql } from './types';
+import type { Interval } from '@/lib/glucose/intervals';
+import { byFeed } from '@/lib/glucose/readings/choose';
+import type { Corrections } from '@/lib/glucose/readings/corrections';
+import { PLAUSIBLE_MGDL, type Reading, type StoredReading } from '@/lib/glucose/readings/samples';
+import { scalar, type Sql } from './sql';
+import type { StaleRecords } from './stale';
 
-export interface TimeSpan {
-  fromMs: number;
-  toMs: number;
-}
-
-export interface ReadingTotals {
-  readings: number;
-  skipped: number;
-  sources: string[];
-}
-
+/** Times are epoch milliseconds. Readings come in order of time, then value. */
 export interface ReadingRecords {
-  /** A reading whose id is already stored is ignored. */
-  add(readings: readonly Reading[], skippedKeys: readonly string[]): Promise<void>;
-  newestUpTo(epochMs: number): Promise<Reading | null>;
-  pointsIn(span: TimeSpan): Promise<ReadingPoint[]>;
-  /** Rises by one with each reading stored. */
-  lastSeq(): Promise<number>;
-  /** Spans of at most a week that hold the readings stored after `seq` and those timed within `also`. */
-  changedSpans(seq: number, also: TimeSpan): Promise<TimeSpan[]>;
-  totals(): Promise<ReadingTotals>;
+  between(times: Interval): Promise<Reading[]>;
+  withIdsBetween(times: Interval): Promise<StoredReading[]>;
+  correct(corrections: Corrections, skippedKeys: readonly string[]): Promise<void>;
+  /** The time of the newest reading of any feed, up to `now`. */
+  newestAt(now: number): Promise<number | null>;
+  countSkipped(): Promise<number>;
 }
-
-const WEEK_MS = 7 * DAY_MS;
 
 /** Keeps each statement's JSON text small, however dense the feed. */
 const ROWS_PER_INSERT = 20_000;
 
-export function readingRecords(sql: Sql): ReadingRecords {
-  const table = tableOf<Reading>(sql, 'readings', {
-    id: null,
-    epochMs: null,
-    offsetMinutes: null,
-    valueMgdl: null,
-    source: null,
-  });
+const FIELDS = ['epochMs', 'offsetMinutes', 'valueMgdl', 'source', 'manual'] as const;
 
-  async function scalar<T>(query: string, ...params: number[]): Promise<T> {
-    return (await sql.all<{ result: T }>(`SELECT (${query}) AS result`, ...params))[0].result;
+/** Runs of one feed and offset, so that SQLite need not parse those for every row. */
+function batchesOf(readings: readonly StoredReading[]): StoredReading[][] {
+  const batches: StoredReading[][] = [];
+  for (const feed of byFeed(readings)) {
+    for (let from = 0, to = 1; from < feed.length; from = to++) {
+      while (to - from < ROWS_PER_INSERT && feed[to]?.offsetMinutes === feed[from].offsetMinutes) to++;
+      batches.push(feed.slice(from, to));
+    }
+  }
+  return batches;
+}
+
+export function readingRecords(sql: Sql, stale: StaleRecords): ReadingRecords {
+  /** A few JSON texts cross the native bridge far faster than thousands of rows. */
+  async function load({ first, last }: Interval, fields: readonly string[]): Promise<StoredReading[]> {
+    const [row] = await sql.all<Record<string, string>>(
+      `SELECT ${fields.map((field) => `json_group_array(${field}) AS ${field}`).join(', ')} FROM (
+         SELECT ${fields.join(', ')} FROM readings
+         WHERE epochMs BETWEEN ? AND ? AND valueMgdl BETWEEN ${PLAUSIBLE_MGDL.min} AND ${PLAUSIBLE_MGDL.max}
+         ORDER BY epochMs, valueMgdl, id)`,
+      first,
+      last,
+    );
+    const [times, offsets, values, sources, manual, ids] = fields.map((field) => JSON.parse(row[field]));
+    return times.map((epochMs: number, i: number) => ({
+      id: ids?.[i],
+      epochMs,
+      offsetMinutes: offsets[i],
+      valueMgdl: values[i],
+      source: sources[i],
+      manual: manual[i] === 1,
+    }));
   }
 
-  function addKeys(into: string, keys: Iterable<string>): Promise<void> {
-    return sql.run(`INSERT OR IGNORE INTO ${into} SELECT value FROM json_each(?)`, JSON.stringify([...keys]));
+  /** Stores one batch, and returns the stored readings that it displaces by having their ids. */
+  async function insert(batch: readonly StoredReading[]): Promise<{ epochMs: number }[]> {
+    const rows = JSON.stringify(batch.map((one) => [one.id, one.epochMs, one.valueMgdl]));
+    const params = [batch[0].offsetMinutes, batch[0].source, Number(batch[0].manual), rows];
+    const INTO = `INTO readings (id, epochMs, valueMgdl, offsetMinutes, source, manual)
+      SELECT value ->> 0, value ->> 1, value ->> 2, ?, ?, ? FROM json_each(?)`;
+    const IDS = '(SELECT value ->> 0 FROM json_each(?))';
+    await sql.run(
+      `DELETE FROM skippedSamples WHERE EXISTS (SELECT 1 FROM skippedSamples) AND key IN ${IDS}`,
+      rows,
+    );
+    // Nearly always all are new, which spares looking each one up.
+    await sql.run(`INSERT OR IGNORE ${INTO}`, ...params);
+    if ((await scalar(sql, 'changes()')) === batch.length) return [];
+    const displaced = await sql.all<{ epochMs: number }>(
+      `DELETE FROM readings WHERE id IN ${IDS} RETURNING epochMs`,
+      rows,
+    );
+    await sql.run(`INSERT ${INTO}`, ...params);
+    return displaced;
   }
-
-  /** Each sync reads the last two days again. Listing their ids costs less than offering every row to SQL. */
-  async function withoutStored(readings: readonly Reading[]): Promise<Reading[]> {
-    if (readings.length === 0) return [];
-    const fromMs = readings.reduce((earliest, { epochMs }) => Math.min(earliest, epochMs), Infinity);
-    const toMs = readings.reduce((latest, { epochMs }) => Math.max(latest, epochMs), -Infinity);
-    const query = 'SELECT json_group_array(id) FROM readings WHERE epochMs BETWEEN ? AND ?';
-    const stored = new Set<string>(JSON.parse(await scalar(query, fromMs, toMs)));
-    return readings.filter(({ id }) => !stored.has(id));
-  }
-
-  const lastSeq = (): Promise<number> => scalar('SELECT ifnull(max(seq), 0) FROM readings');
 
   return {
-    async add(readings, skippedKeys) {
-      const fresh = await withoutStored(readings);
-      for (let first = 0; first < fresh.length; first += ROWS_PER_INSERT) {
-        const rows = fresh
-          .slice(first, first + ROWS_PER_INSERT)
-          .map((reading) => [
-            reading.id,
-            reading.epochMs,
-            reading.offsetMinutes,
-            reading.valueMgdl,
-            reading.source,
-          ]);
+    between: (times) => load(times, FIELDS),
+    withIdsBetween: (times) => load(times, [...FIELDS, 'id']),
+    countSkipped: () => scalar(sql, 'SELECT count(*) FROM skippedSamples'),
+
+    async correct({ added, rewritten, removed }, skippedKeys) {
+      const written = added.concat(rewritten);
+      let changed: { epochMs: number }[] = written.concat(removed);
+      if (removed.length > 0) {
+        const ids = JSON.stringify(removed.map(({ id }) => id));
+        await sql.run('DELETE FROM readings WHERE id IN (SELECT value FROM json_each(?))', ids);
+      }
+      for (const batch of batchesOf(written)) changed = changed.concat(await insert(batch));
+      if (skippedKeys.length > 0) {
         await sql.run(
-          `INSERT OR IGNORE INTO readings (id, epochMs, offsetMinutes, valueMgdl, source)
-           SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
-          JSON.stringify(rows),
+          'INSERT OR IGNORE INTO skippedSamples SELECT value FROM json_each(?)',
+          JSON.stringify(skippedKeys),
         );
       }
-      await addKeys('sources', new Set(readings.map(({ source }) => source)));
-      if (skippedKeys.length > 0) await addKeys('skippedSamples', skippedKeys);
+      if (changed.length === 0) return;
+      const first = changed.reduce((earliest, { epochMs }) => Math.min(earliest, epochMs), Infinity);
+      const last = changed.reduce((latest, { epochMs }) => Math.max(latest, epochMs), -Infinity);
+      await stale.mark({ of: 'readings', times: { first, last } });
     },
 
-    async newestUpTo(epochMs) {
-      return (await table.select('WHERE epochMs <= ? ORDER BY epochMs DESC, id LIMIT 1', epochMs))[0] ?? null;
-    },
-
-    // One JSON text crosses the native bridge far faster than thousands of rows.
-    async pointsIn({ fromMs, toMs }) {
-      const query = `SELECT json_group_array(json_array(epochMs, offsetMinutes, valueMgdl))
-        FROM (SELECT epochMs, offsetMinutes, valueMgdl FROM readings
-          WHERE epochMs BETWEEN ? AND ? ORDER BY epochMs, offsetMinutes)`;
-      return JSON.parse(await scalar(query, fromMs, toMs));
-    },
-
-    lastSeq,
-
-    changedSpans: (seq, also) =>
-      sql.all<TimeSpan>(
-        `SELECT min(epochMs) AS fromMs, max(epochMs) AS toMs FROM (
-           SELECT epochMs FROM readings WHERE seq > ?
-           UNION ALL SELECT epochMs FROM readings WHERE epochMs BETWEEN ? AND ?
-         ) GROUP BY epochMs / ${WEEK_MS}`,
-        seq,
-        also.fromMs,
-        also.toMs,
-      ),
-
-    totals: async () => ({
-      // Readings are never deleted one by one, so this is their count without a scan.
-      readings: await lastSeq(),
-      skipped: await scalar<number>('SELECT count(*) FROM skippedSamples'),
-      sources: JSON.parse(await scalar("SELECT json_group_array(name) FROM sources WHERE name != ''")),
-    }),
+    newestAt: (now) => scalar(sql, 'SELECT max(epochMs) FROM readings WHERE epochMs <= ?', now),
   };
 }

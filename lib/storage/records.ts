@@ -1,69 +1,58 @@
-import type { DayNumber } from '@/lib/format/dates';
-import type { WindowForecast } from '@/lib/glucose/forecast/forecast';
-import type { Insight } from '@/lib/glucose/insights/types';
-import type { DailyAnswer } from '@/lib/glucose/insights/questions';
+import { SPIKE_RISKS, type WindowForecast } from '@/lib/glucose/forecast/forecast';
+import { MATCH_KINDS } from '@/lib/glucose/forecast/matching';
 import type { DayReport } from '@/lib/glucose/forecast/report';
+import type { DailyAnswer } from '@/lib/glucose/insights/questions';
 import type { DayScore } from '@/lib/glucose/review/score';
+import { WINDOWS } from '@/lib/glucose/windows';
+import { choiceColumn, dateColumn, datesColumn, flagColumn, numberColumn } from './columns';
 import { dayRecords, type DayRecords } from './days';
+import { insightRecords, type InsightRecords } from './insights';
+import { presentRecord, type Present } from './present';
+import { progressRecord, type Progress } from './progress';
 import { readingRecords, type ReadingRecords } from './readings';
-import { byDate, dateColumn, flagColumn, jsonColumn, listColumn, tableOf, type DatedTable } from './table';
-import type { Sql } from './types';
-
-/** How far the analysis has got. It is saved with the work it describes, so a crash loses nothing. */
-export interface Progress {
-  /** The days hold the readings up to this `seq`, as far as they were due at the instant `asOf`. */
-  seq: number;
-  asOf: number | null;
-  rules: string | null;
-  /** The dates whose scores and forecasts are still to be worked out. */
-  staleFrom: DayNumber | null;
-  staleTo: DayNumber | null;
-  /** Null asks for insights at once, without waiting out the two hours. */
-  insightsAt: number | null;
-}
+import { sourceRecords, type SourceRecords } from './sources';
+import type { Sql } from './sql';
+import { staleRecords, type StaleRecords } from './stale';
+import { byDate, tableOf, type DatedTable, type SingleRow } from './table';
 
 export interface Records {
   readings: ReadingRecords;
+  sources: SourceRecords;
   days: DayRecords;
+  present: SingleRow<Present>;
   scores: DatedTable<DayScore>;
   forecasts: DatedTable<WindowForecast>;
   reports: DatedTable<DayReport>;
   answers: DatedTable<DailyAnswer>;
-  insights: { all(): Promise<Insight[]>; replaceAll(insights: readonly Insight[]): Promise<void> };
-  progress: { get(): Promise<Progress>; change(change: Partial<Progress>): Promise<void> };
+  insights: InsightRecords;
+  progress: SingleRow<Progress>;
+  stale: StaleRecords;
+  /** Clears every damaged value that can be derived again, and marks everything stale. */
+  mend(): Promise<void>;
 }
-
-const NO_PROGRESS: Progress = {
-  seq: 0,
-  asOf: null,
-  rules: null,
-  staleFrom: null,
-  staleTo: null,
-  insightsAt: null,
-};
 
 export function recordsOn(sql: Sql): Records {
   const scores = tableOf<DayScore>(sql, 'scores', {
     date: dateColumn,
-    score: null,
-    tir: null,
-    tbr: null,
-    cv: null,
-    coverage: null,
+    score: numberColumn,
+    tir: numberColumn,
+    tbr: numberColumn,
+    cv: numberColumn,
+    coverage: numberColumn,
     final: flagColumn,
   });
   const forecasts = tableOf<WindowForecast>(sql, 'forecasts', {
     date: dateColumn,
-    window: null,
-    p25: null,
-    p75: null,
-    tirEstimate: null,
-    spikeRisk: null,
-    basisDays: null,
-    actualTir: null,
-    spikeDays: null,
-    lowDays: null,
-    dayType: null,
+    window: choiceColumn(WINDOWS),
+    p25: numberColumn,
+    p75: numberColumn,
+    tirEstimate: numberColumn,
+    spikeRisk: choiceColumn(SPIKE_RISKS),
+    basisDays: numberColumn,
+    actualTir: numberColumn,
+    spikeDays: numberColumn,
+    lowDays: numberColumn,
+    dayType: choiceColumn(MATCH_KINDS),
     afterwards: flagColumn,
   });
   const reports = tableOf<DayReport>(sql, 'reports', {
@@ -71,9 +60,8 @@ export function recordsOn(sql: Sql): Records {
     headline: null,
     body: null,
     dayType: null,
-    similarDays: listColumn(dateColumn),
+    similarDays: datesColumn,
     generatedAt: null,
-    settled: flagColumn,
   });
   const answers = tableOf<DailyAnswer>(sql, 'answers', {
     date: dateColumn,
@@ -84,52 +72,27 @@ export function recordsOn(sql: Sql): Records {
     lateMeal: flagColumn,
     answeredAt: null,
   });
-  const insights = tableOf<Insight>(sql, 'insights', {
-    id: null,
-    type: null,
-    title: null,
-    detail: null,
-    window: null,
-    effectSize: null,
-    priority: null,
-    firstSeen: dateColumn,
-    state: null,
-    createdAt: null,
-    subject: null,
-    couldBeChance: flagColumn,
-    evidence: jsonColumn(),
-    lastSeen: dateColumn,
-    pinned: flagColumn,
-    dismissedOn: dateColumn,
-  });
-  const progress = tableOf<Progress & { id: 1 }>(sql, 'progress', {
-    id: null,
-    seq: null,
-    asOf: null,
-    rules: null,
-    staleFrom: dateColumn,
-    staleTo: dateColumn,
-    insightsAt: null,
-  });
-  const getProgress = async (): Promise<Progress> => (await progress.select())[0] ?? NO_PROGRESS;
+  const stale = staleRecords(sql);
+  const days = dayRecords(sql, stale);
+  const present = presentRecord(sql);
+  const insights = insightRecords(sql);
+  const progress = progressRecord(sql);
 
   return {
-    readings: readingRecords(sql),
-    days: dayRecords(sql),
+    readings: readingRecords(sql, stale),
+    sources: sourceRecords(sql),
+    days,
+    present,
     scores: byDate(scores),
     forecasts: byDate(forecasts),
     reports: byDate(reports),
     answers: byDate(answers),
-    insights: {
-      all: () => insights.select('ORDER BY rowid'),
-      async replaceAll(rows) {
-        await insights.remove();
-        await insights.save(rows);
-      },
-    },
-    progress: {
-      get: getProgress,
-      change: async (change) => progress.save([{ ...(await getProgress()), ...change, id: 1 }]),
+    insights,
+    progress,
+    stale,
+    async mend() {
+      for (const table of [days, present, scores, forecasts, reports, insights, progress]) await table.mend();
+      await stale.mark({ of: 'everything' });
     },
   };
 }

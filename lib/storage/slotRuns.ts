@@ -1,3 +1,6 @@
+import type { DayNumber } from '@/lib/format/dates';
+import { dateOf } from '@/lib/glucose/calendar';
+import { PLAUSIBLE_MGDL } from '@/lib/glucose/readings/samples';
 import { SLOT_MINUTES, type Slot } from '@/lib/glucose/readings/slots';
 
 /** Consecutive slots: the first one's index and wall time, then each value, negated when carried. */
@@ -19,19 +22,20 @@ export function encodeSlots(slots: readonly Slot[]): string {
   return JSON.stringify(runs);
 }
 
-export function decodeSlots(json: string): Slot[] {
+/** Throws unless the text holds that date's slots. */
+export function decodeSlots(json: string, date: DayNumber): Slot[] {
   const slots: Slot[] = [];
   for (const [index, time, values] of JSON.parse(json) as Run[]) {
+    const isOnDate = dateOf(time) === date && dateOf(time + (values.length - 1) * SLOT_MINUTES) === date;
+    if (!Number.isInteger(index) || !isOnDate) throw new RangeError('Slots of another date');
     for (let i = 0, count = values.length; i < count; i++) {
-      const value = values[i];
-      const measured = value > 0;
-      slots.push({
-        index: index + i,
-        time: time + i * SLOT_MINUTES,
-        value: measured ? value : -value,
-        measured,
-      });
+      const measured = values[i] > 0;
+      const value = measured ? values[i] : -values[i];
+      if ((value | 0) !== value || value === 0 || value > PLAUSIBLE_MGDL.max)
+        throw new RangeError('Not a glucose value');
+      slots.push({ index: index + i, time: time + i * SLOT_MINUTES, value, measured });
     }
   }
+  if (slots.length === 0) throw new RangeError('No slots');
   return slots;
 }

@@ -4,9 +4,10 @@ import type { WindowForecast } from '@/lib/glucose/forecast/forecast';
 import { HISTORY_DAYS, type History, type Rules } from '@/lib/glucose/readings/history';
 import type { Insight } from '@/lib/glucose/insights/types';
 import { answerableDates, type DailyAnswer } from '@/lib/glucose/insights/questions';
-import type { Reading } from '@/lib/glucose/readings/samples';
 import type { DayReport } from '@/lib/glucose/forecast/report';
 import type { DayScore } from '@/lib/glucose/review/score';
+import type { Present } from './present';
+import type { Progress } from './progress';
 import type { Records } from './records';
 
 /** What the screens of some dates draw on. */
@@ -16,13 +17,27 @@ export interface DateRecords {
   reports: DayReport[];
 }
 
-/** All that the tabs draw on: today and the 30 dates before it. Its size does not grow with history. */
-export interface Snapshot extends DateRecords {
-  today: DayNumber;
-  scores: DayScore[];
-  newest: Reading | null;
+/** What a tap can change without any figure being worked out again. */
+export interface Entries {
   insights: Insight[];
   answers: DailyAnswer[];
+}
+
+/** All that the tabs draw on: today and the 30 dates before it. Its size does not grow with history. */
+export interface Snapshot extends DateRecords, Entries, Present {
+  /** The instant that it was loaded for, which lies on `today`. */
+  takenAt: number;
+  today: DayNumber;
+  scores: DayScore[];
+  sourceNames: Map<string, string>;
+  progress: Progress;
+}
+
+export async function loadEntries(records: Records, today: DayNumber): Promise<Entries> {
+  return {
+    insights: await records.insights.all(),
+    answers: await records.answers.between(Math.min(...answerableDates(today)), today),
+  };
 }
 
 export async function loadDate(records: Records, date: DayNumber, rules: Rules): Promise<DateRecords> {
@@ -38,13 +53,15 @@ export async function loadSnapshot(records: Records, rules: Rules, now: number):
   const today = phoneDateAt(now);
   const first = today - HISTORY_DAYS;
   return {
+    takenAt: now,
     today,
     history: await records.days.historyFor(today - 1, today, rules, first),
     forecasts: await records.forecasts.between(first, today),
     reports: await records.reports.between(today, today),
     scores: await records.scores.between(first, today),
-    newest: await records.readings.newestUpTo(now),
-    insights: await records.insights.all(),
-    answers: await records.answers.between(Math.min(...answerableDates(today)), today),
+    sourceNames: await records.sources.names(),
+    progress: await records.progress.get(),
+    ...(await records.present.get()),
+    ...(await loadEntries(records, today)),
   };
 }

@@ -1,34 +1,19 @@
-import { fromDateKey, toDateKey, type DayNumber } from '@/lib/format/dates';
-import type { Sql, SqlValue } from './types';
-
-/** How a field is written to its column and read back. Null passes through untouched. */
-interface Codec<T> {
-  write(value: T): unknown;
-  read(stored: never): T;
-}
-
-export const dateColumn: Codec<DayNumber> = { write: toDateKey, read: fromDateKey };
-export const flagColumn: Codec<boolean> = { write: Number, read: Boolean };
-
-export function jsonColumn<T>(): Codec<T> {
-  return { write: (value) => JSON.stringify(value), read: (text: string) => JSON.parse(text) };
-}
-
-export function listColumn<T>(item: Codec<T>): Codec<T[]> {
-  return {
-    write: (values) => JSON.stringify(values.map(item.write)),
-    read: (text: string) => JSON.parse(text).map(item.read),
-  };
-}
+import { toDateKey, type DayNumber } from '@/lib/format/dates';
+import type { Codec } from './columns';
+import { DamageError } from './errors';
+import type { Sql, SqlValue } from './sql';
 
 /** Every field of the record, with `null` for one that is stored as it is. */
 type Columns<Row> = { [Field in keyof Row]-?: Codec<NonNullable<Row[Field]>> | null };
 
 export interface Table<Row> {
+  /** Rejects with a DamageError if a value makes no sense. */
   select(clause?: string, ...params: SqlValue[]): Promise<Row[]>;
   /** Inserts, or replaces by primary key, in one statement. */
   save(rows: readonly Row[]): Promise<void>;
   remove(clause?: string, ...params: SqlValue[]): Promise<void>;
+  /** Leaves the table with no damaged value. */
+  mend(): Promise<void>;
 }
 
 /** Maps records to a table whose columns bear the fields' names. */
@@ -36,18 +21,32 @@ export function tableOf<Row>(sql: Sql, name: string, columns: Columns<Row>): Tab
   const fields = Object.entries(columns) as [keyof Row & string, Codec<unknown> | null][];
   const names = fields.map(([field]) => `"${field}"`).join(', ');
   const picks = fields.map((_, index) => `value ->> ${index}`).join(', ');
-  return {
-    async select(clause = '', ...params) {
-      const rows = await sql.all<Record<string, unknown>>(
-        `SELECT ${names} FROM ${name} ${clause}`,
-        ...params,
-      );
-      for (const [field, codec] of fields) {
-        if (!codec) continue;
-        for (const row of rows) if (row[field] !== null) row[field] = codec.read(row[field] as never);
+
+  async function load(
+    onDamage: (codec: Codec<unknown>, cause: unknown) => unknown,
+    clause = '',
+    ...params: SqlValue[]
+  ): Promise<Row[]> {
+    const rows = await sql.all<Record<string, unknown>>(`SELECT ${names} FROM ${name} ${clause}`, ...params);
+    for (const [field, codec] of fields) {
+      if (!codec) continue;
+      for (const row of rows) {
+        try {
+          if (row[field] !== null) row[field] = codec.read(row[field] as never);
+        } catch (cause) {
+          row[field] = onDamage(codec, cause);
+        }
       }
-      return rows as Row[];
-    },
+    }
+    return rows as Row[];
+  }
+
+  function refuse(_: Codec<unknown>, cause: unknown): never {
+    throw new DamageError(name, cause);
+  }
+
+  const table: Table<Row> = {
+    select: (...call) => load(refuse, ...call),
     async save(rows) {
       if (rows.length === 0) return;
       const tuples = rows.map((row) =>
@@ -57,6 +56,34 @@ export function tableOf<Row>(sql: Sql, name: string, columns: Columns<Row>): Tab
       await sql.run(statement, JSON.stringify(tuples));
     },
     remove: (clause = '', ...params) => sql.run(`DELETE FROM ${name} ${clause}`, ...params),
+    async mend() {
+      const rows = await load(({ mended }) => mended);
+      await table.remove();
+      await table.save(rows.filter((row) => fields.every(([field]) => row[field] !== undefined)));
+    },
+  };
+  return table;
+}
+
+export interface SingleRow<Row> {
+  get(): Promise<Row>;
+  change(change: Partial<Row>): Promise<void>;
+  mend(): Promise<void>;
+}
+
+/** A table of one row, which reads as `initial` until it is first changed. */
+export function singleRowOf<Row>(
+  sql: Sql,
+  name: string,
+  columns: Columns<Row>,
+  initial: Row,
+): SingleRow<Row> {
+  const table = tableOf<Row>(sql, name, { ...columns, id: null });
+  const get = async (): Promise<Row> => (await table.select())[0] ?? initial;
+  return {
+    get,
+    change: async (change) => table.save([{ ...(await get()), ...change, id: 1 }]),
+    mend: table.mend,
   };
 }
 
@@ -67,7 +94,6 @@ export interface DatedTable<Row> {
   pageBefore(date: DayNumber, count: number): Promise<Row[]>;
   save(rows: readonly Row[]): Promise<void>;
   replaceBetween(first: DayNumber, last: DayNumber, rows: readonly Row[]): Promise<void>;
-  removeAfter(date: DayNumber): Promise<void>;
 }
 
 export function byDate<Row extends { date: DayNumber }>(table: Table<Row>): DatedTable<Row> {
@@ -81,6 +107,5 @@ export function byDate<Row extends { date: DayNumber }>(table: Table<Row>): Date
       await table.remove(BETWEEN, toDateKey(first), toDateKey(last));
       await table.save(rows);
     },
-    removeAfter: (date) => table.remove('WHERE date > ?', toDateKey(date)),
   };
 }

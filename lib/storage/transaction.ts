@@ -1,4 +1,4 @@
-import type { Sql } from './types';
+import type { Sql } from './sql';
 
 export async function inTransaction<T>(sql: Sql, work: () => Promise<T>): Promise<T> {
   await sql.exec('BEGIN IMMEDIATE');

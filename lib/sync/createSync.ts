@@ -1,96 +1,103 @@
-import type { HealthFailure } from '@/lib/health/types';
+import { DamageError } from '@/lib/storage/errors';
+import type { Records } from '@/lib/storage/records';
 import { takingTurns } from '@/lib/storage/turns';
+import { analyse } from './analyse';
+import { applyEdit, type Edit } from './edits';
 import { importReadings } from './importReadings';
-import { announceInsight, planNotifications } from './notifications';
-import { rebuildDays } from './rebuildDays';
-import type { ImportProgress, SyncParts } from './types';
-import { updateFigures } from './updateFigures';
-import { updateInsights } from './updateInsights';
-import { updateReport } from './updateReport';
+import { planNotifications } from './notifications';
+import type { ImportProgress, ImportResult, SyncParts } from './types';
 
 export interface RefreshOptions {
   /** Go back at least 30 days. */
   deep?: boolean;
-  inBackground?: boolean;
 }
 
 export interface SyncListener {
   onProgress?(progress: ImportProgress): void;
-  /** The figures that the tabs show are stored. Older dates may still be under way. */
-  onFigures?(): Promise<void>;
+  /** The figures that the tabs show are stored for this instant. Older dates may still be under way. */
+  onFigures?(now: number): Promise<void>;
 }
 
-/** Calls reject only with a StorageError. */
+/** Every change to the records goes through here. A health store's failure is a result; any other rejects. */
 export interface Sync {
-  /** Imports, then analyses. Resolves to what went wrong with the health store, if anything. */
-  refresh(options?: RefreshOptions): Promise<HealthFailure | null>;
+  /** Imports, then analyses. Null when nothing may run: before Setup, or once all data is deleted. */
+  refresh(options?: RefreshOptions): Promise<ImportResult | null>;
   /** Analyses what is stored, without waiting for the health store. */
   recompute(): Promise<void>;
+  /** Stores the edit and marks what it makes stale. */
+  save(edit: Edit): Promise<void>;
+  /** Reads records, after deriving again any that are damaged. */
+  read<T>(load: (records: Records) => Promise<T>): Promise<T>;
   planNotifications(): Promise<void>;
   /** Stops all work under way, then deletes every record, setting and notification. */
   eraseAll(): Promise<void>;
 }
 
 export function createSync(parts: SyncParts, listener: SyncListener = {}): Sync {
-  const { storage, scheduler, clock, newId } = parts;
+  const { storage, scheduler, clock } = parts;
+  const { onProgress = () => {}, onFigures = async () => {} } = listener;
   const importInTurn = takingTurns();
   const analyseInTurn = takingTurns();
   let controller = new AbortController();
-  let latest: (Required<RefreshOptions> & { done: Promise<HealthFailure | null> }) | null = null;
+  let latest: { deep: boolean; done: Promise<ImportResult | null> } | null = null;
 
-  /** Nothing runs before the notice is accepted, which is also the state that erasing leaves. */
+  /** Nothing runs until the user has given a range, and erasing takes that away. */
   async function mayRun(signal: AbortSignal): Promise<boolean> {
-    return (await storage.settings()).disclaimerAcceptedAt !== null && !signal.aborted;
+    const { setupStage } = await storage.settings.load();
+    return setupStage !== 'welcome' && setupStage !== 'preferences' && !signal.aborted;
   }
 
-  /** Without `synced`, fresher readings may be had soon, so the report and routine insights wait for them. */
-  async function analyse(signal: AbortSignal, synced: boolean): Promise<void> {
-    if (!(await mayRun(signal))) return;
-    const settings = await storage.settings();
-    const now = clock.now();
-    const newest = await storage.write(async (records) => {
-      await rebuildDays(records, settings, now);
-      const { history, more } = await updateFigures(records, settings, now);
-      const hasNews = await updateInsights(records, history, { now, synced, newId });
-      await updateReport(records, history, { ...settings, now, synced });
-      return { more, hasNews };
+  function analyseNext(signal: AbortSignal, synced: boolean): Promise<void> {
+    return analyseInTurn(async () => {
+      if (await mayRun(signal)) await mending(() => analyse(parts, { synced, signal, onFigures }));
     });
-    // A notification that cannot be scheduled blocks nothing.
-    if (newest.hasNews) await announceInsight(scheduler, settings, now).catch(() => {});
-    if (!signal.aborted) await listener.onFigures?.();
-    for (let { more } = newest; more && !signal.aborted;) {
-      ({ more } = await storage.write((records) => updateFigures(records, settings, now)));
+  }
+
+  /** If the work meets a damaged value, clears the damage and gives it a second try. */
+  async function mending<T>(work: () => Promise<T>, beforeRetry?: () => Promise<void>): Promise<T> {
+    try {
+      return await work();
+    } catch (error) {
+      if (!(error instanceof DamageError)) throw error;
+      await storage.write((records) => records.mend());
+      await beforeRetry?.();
+      return work();
     }
   }
 
-  async function run(options: Required<RefreshOptions>, signal: AbortSignal): Promise<HealthFailure | null> {
+  async function run(deep: boolean, signal: AbortSignal): Promise<ImportResult | null> {
     if (!(await mayRun(signal))) return null;
-    const onProgress = (progress: ImportProgress): void => listener.onProgress?.(progress);
-    const failure = await importReadings(parts, { ...options, signal, onProgress });
+    const result = await mending(() => importReadings(parts, { deep, signal, onProgress }));
     // Even without new readings, windows pass and days end.
-    await analyseInTurn(() => analyse(signal, !(failure && options.inBackground)));
-    return signal.aborted ? null : failure;
+    await analyseNext(signal, true);
+    return signal.aborted ? null : result;
   }
 
+  const recompute = (): Promise<void> => analyseNext(controller.signal, false);
+
   return {
-    refresh({ deep = false, inBackground = false } = {}) {
+    recompute,
+
+    refresh({ deep = false } = {}) {
       // A request joins the run under way, unless that run does less than is asked for.
-      if (latest && (latest.deep || !deep) && (inBackground || !latest.inBackground)) return latest.done;
+      if (latest && (latest.deep || !deep)) return latest.done;
       const { signal } = controller;
-      const done = importInTurn(() => run({ deep, inBackground }, signal)).finally(() => {
+      const done = importInTurn(() => run(deep, signal)).finally(() => {
         if (latest?.done === done) latest = null;
       });
-      latest = { deep, inBackground, done };
+      latest = { deep, done };
       return done;
     },
 
-    recompute() {
-      const { signal } = controller;
-      return analyseInTurn(() => analyse(signal, false));
+    async save(edit) {
+      if (!(await mayRun(controller.signal))) return;
+      await mending(() => storage.write((records) => applyEdit(records, edit, clock.now())));
     },
 
+    read: (load) => mending(() => storage.read(load), recompute),
+
     planNotifications: () =>
-      analyseInTurn(async () => planNotifications(scheduler, await storage.settings()).catch(() => {})),
+      analyseInTurn(async () => planNotifications(scheduler, await storage.settings.load()).catch(() => {})),
 
     eraseAll() {
       controller.abort();

@@ -1,13 +1,12 @@
 import { expect, it } from 'vitest';
 import { fromDateKey } from '@/lib/format/dates';
-import { freshnessOf } from '@/lib/glucose/readings/samples';
+import { freshnessOf } from '@/lib/glucose/readings/latest';
 import { at, DAY, feed, HOUR, MINUTE, sampleAt, TODAY } from '@/tests/support/fixtures';
 import { importedAt, inspectableApp } from '@/tests/support/stored';
 
 const NOW = at(TODAY, 8);
 const [TWO_DAYS_AGO, YESTERDAY, MIDNIGHT] = [2, 1, 0].map((ago) => at(TODAY - ago, 0));
 
-const scoreOn = async (app, date) => (await app.snapshot()).scores.find((day) => day.date === date);
 const usableDays = async (app) => (await app.snapshot()).history.usableBefore(TODAY).length;
 
 async function syncedEvery(minutes, samples, from, to = NOW) {
@@ -22,10 +21,10 @@ it('imports a feed that arrives 3 hours late, and mends the final score', async 
     more: (time) => ({ source: 'com.dexcom.g7', arrivesAt: time + 3 * HOUR + MINUTE }),
   });
   const app = await syncedEvery(30, samples, YESTERDAY, MIDNIGHT);
-  expect(await scoreOn(app, TODAY - 1)).toMatchObject({ final: true, tir: 1 });
+  expect(await app.scoreOn(TODAY - 1)).toMatchObject({ final: true, tir: 1 });
   await app.syncAt(NOW);
-  expect(await scoreOn(app, TODAY - 1)).toMatchObject({ coverage: 1, tir: 21 / 24 });
-  expect(freshnessOf((await app.snapshot()).newest, NOW)).toBe('delayed');
+  expect(await app.scoreOn(TODAY - 1)).toMatchObject({ coverage: 1, tir: 21 / 24 });
+  expect(freshnessOf((await app.snapshot()).lately.newest, NOW)).toBe('delayed');
 });
 
 it('counts a reading once when two apps write it, or one writes it under many ids', async () => {
@@ -33,14 +32,14 @@ it('counts a reading once when two apps write it, or one writes it under many id
   const copies = once.map((sample) => ({ ...sample, id: `copy-${sample.id}`, source: 'other' }));
   const repeats = Array.from({ length: 50 }, (_, i) => ({ ...once[0], id: `repeat-${i}` }));
   const app = await importedAt([...once, ...copies, ...repeats], NOW);
-  expect(await scoreOn(app, TODAY - 1)).toEqual(await scoreOn(await importedAt(once, NOW), TODAY - 1));
-  expect((await app.storage.read(({ readings }) => readings.totals())).sources).toEqual(['cgm', 'other']);
+  expect(await app.scoreOn(TODAY - 1)).toEqual(await (await importedAt(once, NOW)).scoreOn(TODAY - 1));
+  expect([...(await app.snapshot()).sourceNames.keys()]).toEqual(['cgm', 'other']);
 });
 
 it('makes usable days from a 15-minute sensor, and none from four hours of a 1-minute sensor', async () => {
   expect(await usableDays(await importedAt(feed(at(TODAY - 8, 0), NOW, { every: 15 }), NOW))).toBe(8);
   const brief = await importedAt(feed(YESTERDAY, YESTERDAY + 4 * HOUR, { every: 1 }), NOW);
-  expect(await scoreOn(brief, TODAY - 1)).toMatchObject({ score: null, coverage: 4 / 24 });
+  expect(await brief.scoreOn(TODAY - 1)).toMatchObject({ score: null, coverage: 4 / 24 });
 });
 
 it.each([
@@ -51,7 +50,7 @@ it.each([
   const date = fromDateKey(key);
   const app = await importedAt(feed(at(date - 1, 0), at(date + 1, 8)), at(date + 1, 8));
   expect((await app.snapshot()).history.slotsOn(date)).toHaveLength(hours * 12);
-  expect((await scoreOn(app, date)).coverage).toBe(Math.min(1, hours / 24));
+  expect((await app.scoreOn(date)).coverage).toBe(Math.min(1, hours / 24));
 });
 
 it('does not rewrite history after a flight', async () => {
@@ -60,10 +59,10 @@ it('does not rewrite history after a flight', async () => {
     feed(TWO_DAYS_AGO, NOW + DAY, { value: (time) => 100 + ((time / HOUR) % 24) }),
     takeOff,
   );
-  const before = await scoreOn(app, TODAY - 2);
+  const before = await app.scoreOn(TODAY - 2);
   process.env.TZ = 'America/New_York';
   await app.syncAt(NOW + 5 * HOUR);
-  expect(await scoreOn(app, TODAY - 2)).toEqual(before);
+  expect(await app.scoreOn(TODAY - 2)).toEqual(before);
   expect((await app.snapshot()).history.slotsOn(TODAY - 1)).toHaveLength(29 * 12);
 });
 
@@ -71,22 +70,20 @@ it('skips malformed samples, counts each once, and keeps the rest as given', asy
   const good = [39, 401, 70.2, 180.4].map((value, i) => sampleAt(YESTERDAY + i * 5 * MINUTE, value));
   const bad = [
     sampleAt(NOW - 1, 0),
-    sampleAt(NOW - 2, 6.2),
+    sampleAt(NOW - 2, 1.9),
     sampleAt(NOW - 3, 9999),
     sampleAt(NOW, 120, { id: '' }),
     sampleAt(NOW, 120, { timestamp: '?' }),
   ];
   const app = await syncedEvery(5, [...bad, ...good], NOW, NOW + 10 * MINUTE);
-  expect(await app.storage.read(({ readings }) => readings.totals())).toMatchObject({
-    readings: 4,
-    skipped: 5,
-  });
-  expect(await scoreOn(app, TODAY - 1)).toMatchObject({ tir: 0.5, tbr: 0.25 });
+  expect(await app.storage.read(({ readings }) => readings.countSkipped())).toBe(5);
+  expect(await app.countReadings()).toBe(4);
+  expect(await app.scoreOn(TODAY - 1)).toMatchObject({ tir: 0.5, tbr: 0.25 });
 });
 
 it('invents nothing after a feed stops', async () => {
-  const { history, newest } = await (await importedAt(feed(TWO_DAYS_AGO, YESTERDAY), NOW)).snapshot();
-  expect([history.slotsOn(TODAY - 1), freshnessOf(newest, NOW)]).toEqual([[], 'stopped']);
+  const { history, lately } = await (await importedAt(feed(TWO_DAYS_AGO, YESTERDAY), NOW)).snapshot();
+  expect([history.slotsOn(TODAY - 1), freshnessOf(lately.newest, NOW)]).toEqual([[], 'stopped']);
 });
 
 it('fills a gap that the writer fills days later, even behind newer finger sticks', async () => {
@@ -104,9 +101,9 @@ it('leaves out a reading from the future until its time comes, also when the clo
   const figuresOf = async (one) => (({ readings, ...derived }) => derived)(JSON.parse(await one.figures()));
   const before = await figuresOf(app);
   await app.syncAt(NOW + 2 * DAY);
-  expect((await app.snapshot()).newest.valueMgdl).toBe(300);
+  expect((await app.snapshot()).lately.newest.valueMgdl).toBe(300);
   await app.syncAt(NOW);
-  expect((await app.snapshot()).newest.valueMgdl).toBe(120);
+  expect((await app.snapshot()).lately.newest.valueMgdl).toBe(120);
   expect(await figuresOf(app)).toEqual(before);
 });
 

@@ -1,91 +1,110 @@
-import { screenSamples } from '@/lib/glucose/readings/samples';
-import { failureOf, type HealthFailure } from '@/lib/health/types';
-import { piecesOf, syncStart } from './reach';
-import type { ImportProgress, SyncParts } from './types';
-
-export const READ_TIMEOUT_MS = 30_000;
+import { without, type Interval } from '@/lib/glucose/intervals';
+import { correctionsFor, type Corrections } from '@/lib/glucose/readings/corrections';
+import { screenSamples, type GlucoseSample } from '@/lib/glucose/readings/samples';
+import type { HealthFailure, HealthSource } from '@/lib/health/types';
+import type { Progress } from '@/lib/storage/progress';
+import type { Records } from '@/lib/storage/records';
+import { ask, type Answer } from './ask';
+import { piecesOf, spansToRead } from './reach';
+import type { ImportProgress, ImportResult, SyncParts } from './types';
 
 export interface ImportOptions {
   deep: boolean;
-  /** Android refuses reads here without a further permission, which is no sign of revocation. */
-  inBackground: boolean;
   signal: AbortSignal;
   onProgress(progress: ImportProgress): void;
 }
 
-type Answer<T> = { value: T; failure?: never } | { failure: HealthFailure };
+/** These may concern one piece alone. After any other failure, no further read would work. */
+const FAILURES_OF_A_PIECE: readonly HealthFailure[] = ['failed', 'timedOut', 'tooLarge'];
 
-/** Waits for the health store, but neither for ever nor past an abort. */
-function ask<T>(call: () => Promise<T>, signal: AbortSignal): Promise<Answer<T>> {
-  return new Promise((resolve) => {
-    const finish = (answer: Answer<T>): void => {
-      clearTimeout(timer);
-      signal.removeEventListener('abort', giveUp);
-      resolve(answer);
-    };
-    const giveUp = (): void => finish({ failure: 'timedOut' });
-    const timer = setTimeout(giveUp, READ_TIMEOUT_MS);
-    if (signal.aborted) return giveUp();
-    signal.addEventListener('abort', giveUp);
-    call().then(
-      (value) => finish({ value }),
-      (error: unknown) => finish({ failure: failureOf(error) }),
-    );
-  });
+async function readPiece(
+  health: HealthSource,
+  piece: Interval,
+  signal: AbortSignal,
+): Promise<Answer<GlucoseSample[]>> {
+  const read = await ask(() => health.readGlucose(new Date(piece.first), new Date(piece.last)), signal);
+  if (read.failure !== 'denied') return read;
+  // Android also refuses a read when the app is not in front, which is no sign of revocation.
+  const { value, failure } = await ask(() => health.hasPermission(), signal);
+  return { failure: failure ?? (value === 'denied' ? 'denied' : 'interrupted') };
 }
 
-/** Copies new samples from the health store, piece by piece. Returns what went wrong with the store. */
-export async function importReadings(
-  parts: SyncParts,
-  options: ImportOptions,
-): Promise<HealthFailure | null> {
-  const { health, storage, clock } = parts;
-  const { deep, inBackground, signal, onProgress } = options;
-  const now = clock.now();
-  const settings = await storage.settings();
+/** `earliestRead` gathers the time of each source's first sample, over the pieces of one sync. */
+async function storePiece(
+  records: Records,
+  piece: Interval,
+  samples: readonly GlucoseSample[],
+  earliestRead: Map<string, number>,
+): Promise<Corrections> {
+  const { readings, skipped, sources } = screenSamples(samples);
+  for (const [source, { earliestMs }] of sources) {
+    earliestRead.set(source, Math.min(earliestMs, earliestRead.get(source) ?? Infinity));
+  }
+  // An empty answer may be iOS's hidden denial, so it removes nothing.
+  const stored = sources.size > 0 ? await records.readings.withIdsBetween(piece) : [];
+  const corrections = correctionsFor(stored, readings, earliestRead);
+  await records.readings.correct(corrections, skipped);
+  await records.sources.note(sources);
+  return corrections;
+}
 
-  async function noteAccess(accessLost: boolean): Promise<void> {
-    if (accessLost !== settings.accessLost) await storage.changeSettings({ accessLost });
+/** Makes the stored readings follow the health store's, piece by piece. */
+export async function importReadings(
+  { health, storage, clock }: SyncParts,
+  { deep, signal, onProgress }: ImportOptions,
+): Promise<ImportResult> {
+  const now = clock.now();
+  const totals = { added: 0, corrected: 0 };
+  const before = await storage.read(async ({ progress, readings }) => ({
+    ...(await progress.get()),
+    newestAt: await readings.newestAt(now),
+  }));
+
+  async function finish(failure: HealthFailure | null, change?: Partial<Progress>): Promise<ImportResult> {
+    if (change) await storage.write(({ progress }) => progress.change(change));
+    return { failure, ...totals };
   }
 
   const permission = await ask(() => health.hasPermission(), signal);
-  if (permission.failure) return permission.failure;
-  if (permission.value === 'denied') return noteAccess(true).then(() => 'denied');
+  if (permission.failure) return finish(permission.failure);
+  if (permission.value === 'denied') return finish('denied', { accessLost: true });
 
-  const lastSyncAt = settings.lastSyncAt === null ? null : Date.parse(settings.lastSyncAt);
-  const newest = await storage.read((records) => records.readings.newestUpTo(now));
-  const start = syncStart({ now, lastSyncAt, newestAt: newest?.epochMs ?? null, deep });
-  const pieces = piecesOf(start, now);
-  const isFirstImport = lastSyncAt === null || newest === null;
+  let unread = spansToRead({ ...before, now, deep });
+  const start = unread[0].first;
+  const queue = unread.flatMap(piecesOf);
+  const pieces = queue.length;
+  const earliestRead = new Map<string, number>();
+  const failures: HealthFailure[] = [];
   let samples = 0;
-  let refusal: HealthFailure | null = null;
 
-  for (const [index, { fromMs, toMs }] of pieces.entries()) {
-    const read = await ask(() => health.readGlucose(new Date(fromMs), new Date(toMs)), signal);
-    if (read.failure === 'tooLarge') refusal = read.failure;
-    else if (read.failure === 'denied')
-      return inBackground ? 'locked' : noteAccess(true).then(() => 'denied');
-    else if (read.failure) return read.failure;
-    else if (read.value.length > 0) {
-      const { readings, skipped } = screenSamples(read.value);
-      await storage.write(async (records) => {
-        await records.readings.add(readings, skipped);
-        if (isFirstImport) await records.progress.change({ insightsAt: null });
-      });
-      samples += read.value.length;
-      // A long catch-up that is cut short goes on from here.
-      if (lastSyncAt !== null && toMs > lastSyncAt && toMs < now) {
-        await storage.changeSettings({ lastSyncAt: new Date(toMs).toISOString() });
-      }
+  for (let piece = queue.shift(); piece; piece = queue.shift()) {
+    const { value = [], failure } = await readPiece(health, piece, signal);
+    if (failure) {
+      const hangsAgain = failure === 'timedOut' && failures.includes(failure);
+      failures.unshift(failure);
+      if (hangsAgain || !FAILURES_OF_A_PIECE.includes(failure)) break;
+      // The newest piece next: it matters most, and shows whether the whole store hangs.
+      if (failure === 'timedOut') queue.reverse();
+      // Reading a flood at every sync would use up Android's quota, so it waits for the next 30-day sync.
+      if (failure !== 'tooLarge') continue;
     }
-    onProgress({ share: (index + 1) / pieces.length, samples });
+    unread = without(unread, piece);
+    const { added, rewritten, removed } = await storage.write(async (records) => {
+      await records.progress.change({ readTo: now, unread });
+      if (before.lastSyncAt === null || before.newestAt === null)
+        await records.stale.mark({ of: 'firstImport' });
+      return storePiece(records, piece, value, earliestRead);
+    });
+    totals.added += added.length;
+    totals.corrected += rewritten.length + removed.length;
+    samples += value.length;
+    onProgress({ share: 1 - queue.length / pieces, samples });
   }
 
   // iOS hides a refusal. The only sign is an empty answer where readings should be.
-  const unanswered = permission.value === 'unknown' && samples === 0 && !refusal;
-  if (unanswered && (settings.accessLost || newest === null || newest.epochMs >= start)) {
-    return noteAccess(true).then(() => 'denied');
-  }
-  await storage.changeSettings({ lastSyncAt: new Date(now).toISOString(), accessLost: false });
-  return refusal;
+  const isSilent = permission.value === 'unknown' && samples === 0;
+  const shouldHaveAnswered = before.accessLost || before.newestAt === null || before.newestAt >= start;
+  const [failure = isSilent && shouldHaveAnswered ? 'denied' : null] = failures;
+  const accessLost = failure === 'denied' || (before.accessLost && isSilent);
+  return finish(failure, { accessLost, ...(unread.length === 0 && !accessLost && { lastSyncAt: now }) });
 }

@@ -1,7 +1,7 @@
 import type { NotificationScheduler, NotificationText } from '@/lib/device/types';
 import { toMinutes } from '@/lib/format/times';
 import { instantOf, wallTimeAt } from '@/lib/glucose/calendar';
-import type { Settings } from '@/lib/glucose/settings';
+import type { Settings } from '@/lib/storage/settings';
 import { wakeTimeOn, windowAt } from '@/lib/glucose/windows';
 
 const REPORT: NotificationText = {

@@ -1,5 +1,5 @@
 import { HOUR_MS, phoneDateAt } from '@/lib/glucose/calendar';
-import type { History } from '@/lib/glucose/readings/history';
+import type { Rules } from '@/lib/glucose/readings/history';
 import { findPatterns } from '@/lib/glucose/insights/find';
 import { reconcile, visibleInsights } from '@/lib/glucose/insights/lifecycle';
 import type { Records } from '@/lib/storage/records';
@@ -9,13 +9,14 @@ const MIN_INTERVAL_MS = 2 * HOUR_MS;
 /** Recomputes insights if they are due. Returns whether a new one is worth a notification. */
 export async function updateInsights(
   records: Records,
-  history: History,
+  rules: Rules,
   { now, synced, newId }: { now: number; synced: boolean; newId: () => string },
 ): Promise<boolean> {
   const { insightsAt } = await records.progress.get();
-  const isDue = insightsAt === null || (synced && Math.abs(now - insightsAt) >= MIN_INTERVAL_MS);
-  if (!isDue) return false;
+  const askedFor = (await records.stale.take('insights')) !== null;
+  if (!askedFor && !(synced && Math.abs(now - (insightsAt ?? 0)) >= MIN_INTERVAL_MS)) return false;
   const today = phoneDateAt(now);
+  const history = await records.days.historyFor(today, today, rules);
   const answers = await records.answers.between(history.usableBefore(today)[0] ?? today, today);
   const stored = await records.insights.all();
   const insights = reconcile(stored, findPatterns(history, answers, today), now, newId);
@@ -23,7 +24,7 @@ export async function updateInsights(
   await records.progress.change({ insightsAt: now });
   // When they were asked for at once, the user is in the app and sees them.
   return (
-    insightsAt !== null &&
+    !askedFor &&
     visibleInsights(insights, today).some(
       ({ id, couldBeChance }) => !couldBeChance && !stored.some((known) => known.id === id),
     )

@@ -1,5 +1,6 @@
-import type { LivedWindow } from '@/lib/glucose/readings/history';
+import { tallyOf } from '@/lib/glucose/readings/tally';
 import { mean } from '@/lib/glucose/statistics';
+import type { Case } from './cases';
 import type { Prediction } from './methods';
 
 export interface Errors {
@@ -15,8 +16,9 @@ function pinball(value: number, estimate: number, share: number): number {
 
 export function errorsOf(
   { p25, p75, tirEstimate, spikeChance }: Prediction,
-  { slots, tally }: LivedWindow,
+  { slots, history }: Case,
 ): Errors {
+  const tally = tallyOf(slots, history.rules);
   return {
     tirError: Math.abs(tirEstimate - tally.inRange / tally.count) * 100,
     spikeBrier: (spikeChance - Number(tally.spiked)) ** 2,

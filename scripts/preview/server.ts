@@ -13,14 +13,9 @@ export function buildPreview(): void {
 }
 
 export function loadPreviewTrace(file: string): PreviewTrace {
-  const rows = readTrace(file).map(
-    ({ timestamp, offsetMinutes = 0, valueMgdl, source, arrivesAt }): PreviewTrace['rows'][number] => {
-      const at = Date.parse(timestamp);
-      return [at + offsetMinutes * 60_000, valueMgdl, source, (arrivesAt ?? at) - at];
-    },
-  );
-  if (rows.length === 0) throw new Error(`${file} holds no readings.`);
-  return { name: basename(file), rows };
+  const samples = readTrace(file);
+  if (samples.length === 0) throw new Error(`${file} holds no readings.`);
+  return { name: basename(file), samples };
 }
 
 /** Serves the built app to this computer alone. A trace travels inside the page, since the app fetches nothing. */

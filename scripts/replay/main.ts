@@ -2,11 +2,25 @@ import { parseArgs } from 'node:util';
 import { parseDecimal } from '@/lib/format/numbers';
 import { MINUTE_MS } from '@/lib/glucose/calendar';
 import { runCommand } from '@/scripts/support/command';
-import { headlessApp } from '@/scripts/support/headlessApp';
+import { headlessApp, type HeadlessApp } from '@/scripts/support/headlessApp';
+import { folderStorage } from '@/scripts/support/nodeStorage';
 import { parseTime, readTrace } from '@/scripts/support/trace';
 import { summarise, summaryAsText } from './summary';
 
-const USAGE = 'Usage: npm run -s replay -- FILE --at TIME [--from TIME --every MINUTES] [--json]';
+const USAGE =
+  'Usage: npm run -s replay -- FILE --at TIME [--from TIME --every MINUTES] [--prefer SOURCE] [--store FOLDER] [--json]';
+
+async function prefer(
+  app: HeadlessApp,
+  source: string,
+  samples: readonly { source: string }[],
+): Promise<void> {
+  const stored = await app.sync.read(({ sources }) => sources.names());
+  const known = new Set([...stored.keys(), ...samples.map((sample) => sample.source)]);
+  if (!known.has(source))
+    throw new Error(`--prefer is "${source}", not one of the sources: ${[...known].join(', ')}.`);
+  await app.storage.settings.change({ preferredSource: source });
+}
 
 runCommand(async () => {
   const { values, positionals } = parseArgs({
@@ -15,6 +29,8 @@ runCommand(async () => {
       at: { type: 'string' },
       from: { type: 'string' },
       every: { type: 'string' },
+      prefer: { type: 'string' },
+      store: { type: 'string' },
       json: { type: 'boolean' },
     },
   });
@@ -25,10 +41,18 @@ runCommand(async () => {
   if (from > at) throw new Error('--from must not be after --at.');
   if (every < 1) throw new Error(`--every is "${values.every}", not a number of minutes from 1 up.`);
 
-  const app = await headlessApp(readTrace(positionals[0]));
+  const samples = readTrace(positionals[0]);
+  const storage = values.store === undefined ? undefined : folderStorage(values.store);
+  if ((await storage?.settings.load())?.askingAgain) {
+    console.error(
+      'The stored range, unit or wake times are damaged. The app would keep the readings and ask again; this run accepts what Setup offers.',
+    );
+  }
+  const app = await headlessApp(samples, storage);
   for (let time = from; time < at; time += every * MINUTE_MS) await app.syncAt(time);
+  if (values.prefer !== undefined) await prefer(app, values.prefer.trim(), samples);
   const started = performance.now();
-  const failure = await app.syncAt(at);
+  const failure = (await app.syncAt(at))?.failure;
   const syncMs = performance.now() - started;
   if (failure) console.error(`The last sync could not read everything: ${failure}.`);
 

@@ -3,12 +3,12 @@ import { formatGlucoseRange } from '@/lib/format/glucose';
 import { formatPercent } from '@/lib/format/numbers';
 import { formatTimeSpan } from '@/lib/format/times';
 import { datesFrom } from '@/lib/glucose/calendar';
-import { findForecast, type WindowForecast } from '@/lib/glucose/forecast/forecast';
+import { currentOutlook, type WithheldReason } from '@/lib/glucose/forecast/outlook';
+import { forecastsOn, type WindowForecast } from '@/lib/glucose/forecast/forecast';
 import { heatmapOf, type HeatBlock } from '@/lib/glucose/review/heatmap';
 import { HISTORY_DAYS } from '@/lib/glucose/readings/history';
-import { freshnessOf } from '@/lib/glucose/readings/samples';
+import { freshnessOf } from '@/lib/glucose/readings/latest';
 import type { Measures } from '@/lib/glucose/review/score';
-import { WINDOWS } from '@/lib/glucose/windows';
 import type { Snapshot } from '@/lib/storage/snapshot';
 
 type Block = Pick<HeatBlock, 'hour' | 'tir'> | null;
@@ -16,19 +16,35 @@ type Block = Pick<HeatBlock, 'hour' | 'tir'> | null;
 export interface Summary {
   usableDays: number;
   noRecentData: boolean;
+  latest: { mgdl: number; source: string } | null;
+  notices: string[];
+  hasOutlook: boolean;
+  /** Why there is none. */
+  outlookWithheld: WithheldReason | null;
   forecast: Omit<WindowForecast, 'date' | 'dayType' | 'actualTir' | 'afterwards'>[];
   scores: ({ date: string; coverage: number; score: number | null } & Partial<Measures>)[];
-  heatmap: { rows: { date: string; means: (number | null)[] }[]; hardest: Block; best: Block };
+  heatmap: {
+    rows: { date: string; means: (number | null)[]; lowHours: number[] }[];
+    hardest: Block;
+    best: Block;
+  };
 }
 
 /** What the screens would show. */
-export function summarise({ today, history, forecasts, scores, newest }: Snapshot, now: number): Summary {
+export function summarise(snapshot: Snapshot, now: number): Summary {
+  const { today, history, forecasts, scores, lately, notices } = snapshot;
+  const { newest } = lately;
+  const { withheld = null } = currentOutlook(history, lately, now);
   const { rows, hardest, best } = heatmapOf(history, today, 14);
   const brief = (block: HeatBlock | null): Block => block && { hour: block.hour, tir: block.tir };
   return {
     usableDays: history.usableBefore(today).length,
     noRecentData: freshnessOf(newest, now) === 'stopped',
-    forecast: WINDOWS.flatMap((window) => findForecast(forecasts, { date: today, window }) ?? []).map(
+    latest: newest && { mgdl: newest.valueMgdl, source: newest.source },
+    notices: notices.map(({ kind }) => kind),
+    hasOutlook: withheld === null,
+    outlookWithheld: withheld,
+    forecast: forecastsOn(forecasts, today).map(
       ({ date, dayType, actualTir, afterwards, ...figures }) => figures,
     ),
     scores: datesFrom(today - HISTORY_DAYS, today - 1).map((date) => {
@@ -36,14 +52,19 @@ export function summarise({ today, history, forecasts, scores, newest }: Snapsho
       return { date: toDateKey(date), coverage, score, ...(score !== null && { tir, tbr, cv }) };
     }),
     heatmap: {
-      rows: rows.map(({ date, cells }) => ({ date: toDateKey(date), means: cells.map(({ mean }) => mean) })),
+      rows: rows.map(({ date, cells }) => ({
+        date: toDateKey(date),
+        means: cells.map(({ mean }) => mean),
+        lowHours: cells.flatMap(({ hasLow }, hour) => (hasLow ? [hour] : [])),
+      })),
       hardest: brief(hardest),
       best: brief(best),
     },
   };
 }
 
-export function summaryAsText({ usableDays, noRecentData, forecast, scores, heatmap }: Summary): string {
+export function summaryAsText(summary: Summary): string {
+  const { usableDays, noRecentData, latest, notices, outlookWithheld, forecast, scores, heatmap } = summary;
   const block = (name: string, found: Block): string =>
     found
       ? `${name}: ${formatTimeSpan(found.hour * 60, found.hour * 60 + 120, true)}, ${formatPercent(found.tir)} in range`
@@ -51,6 +72,9 @@ export function summaryAsText({ usableDays, noRecentData, forecast, scores, heat
   return [
     `Usable days: ${usableDays}`,
     ...(noRecentData ? ['No recent data from your CGM'] : []),
+    `Latest reading: ${latest ? `${latest.mgdl} mg/dL from ${latest.source}` : 'none'}`,
+    `Notices: ${notices.join(', ') || 'none'}`,
+    `Outlook: ${outlookWithheld ? `withheld (${outlookWithheld})` : 'shown'}`,
     '\nForecast (mg/dL)',
     ...(forecast.length === 0 ? ['None yet'] : []),
     ...forecast.map(

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MemoryScheduler } from '@/lib/device/MemoryScheduler';
 import { FakeHealthSource, type FakeSample } from '@/lib/health/FakeHealthSource';
-import { createStorage } from '@/lib/storage/createStorage';
+import { createStorage, type Storage } from '@/lib/storage/createStorage';
 import { loadSnapshot, type Snapshot } from '@/lib/storage/snapshot';
-import type { Storage } from '@/lib/storage/types';
 import { createSync, type Sync } from '@/lib/sync/createSync';
 import { memoryKeyValues, nodeSqlFile } from './nodeStorage';
 
@@ -27,7 +26,15 @@ export async function headlessApp(
   const health = new FakeHealthSource(samples, clock.now);
   const scheduler = new MemoryScheduler();
   const sync = createSync({ health, storage, scheduler, clock, newId: randomUUID });
-  await storage.changeSettings({ disclaimerAcceptedAt: new Date(0).toISOString(), setupStage: 'done' });
+  const { setupStage, disclaimerAcceptedAt } = await storage.settings.load();
+  // As a user would who accepts what Setup offers.
+  if (setupStage !== 'done') {
+    await storage.settings.change({
+      disclaimerAcceptedAt: disclaimerAcceptedAt ?? new Date(0).toISOString(),
+      setupStage: 'done',
+      askingAgain: false,
+    });
+  }
   return {
     health,
     storage,
@@ -38,9 +45,6 @@ export async function headlessApp(
       now = epochMs;
       return sync.refresh();
     },
-    async snapshot() {
-      const settings = await storage.settings();
-      return storage.read((records) => loadSnapshot(records, settings, now));
-    },
+    snapshot: () => sync.read((records) => loadSnapshot(records, storage.settings.current(), now)),
   };
 }

@@ -3,12 +3,7 @@ import { parse } from 'csv-parse/sync';
 import { parseDecimal } from '@/lib/format/numbers';
 import type { FakeSample } from '@/lib/health/FakeHealthSource';
 
-interface TraceRow {
-  time?: string;
-  mgdl?: string;
-  source?: string;
-  arrives?: string;
-}
+type TraceRow = Partial<Record<'time' | 'mgdl' | 'source' | 'arrives' | 'leaves' | 'id' | 'manual', string>>;
 
 const ISO_TIME = /^(\d{4}-\d\d-\d\d[T ]\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(Z|[+-]\d\d:?\d\d)$/;
 
@@ -27,9 +22,7 @@ export function parseTime(text: string, what: string): { epochMs: number; offset
 function checkedColumns(file: string, header: string[]): string[] {
   const names = header.map((name) => name.toLowerCase());
   if (names.includes('time') && names.includes('mgdl')) return names;
-  throw new Error(
-    `${file} must start with the comma-separated columns time and mgdl, not "${header.join(',')}".`,
-  );
+  throw new Error(`${file} must start with the columns time and mgdl, not "${header.join(',')}".`);
 }
 
 function parseValue(text: string, what: string): number {
@@ -38,26 +31,46 @@ function parseValue(text: string, what: string): number {
   return (text.startsWith('-') ? -1 : 1) * (value ?? NaN);
 }
 
-/** Each row of the CSV file is one sample with an id of its own. */
+function parseFlag(text: string, what: string): boolean {
+  if (/^(1|true|yes)$/i.test(text)) return true;
+  if (/^(0|false|no|)$/i.test(text)) return false;
+  throw new Error(`${what} is "${text}", not 1, 0 or empty.`);
+}
+
+const LAYOUT = {
+  bom: true,
+  trim: true,
+  skip_empty_lines: true,
+  skip_records_with_empty_values: true,
+  relax_column_count_less: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+};
+
+/** The one that splits the header. Allowing all at once would also split a decimal comma. */
+function delimiterOf(bytes: Buffer): string | undefined {
+  const header = { ...LAYOUT, quote: false, to: 1 };
+  return [',', ';', '\t'].find((delimiter) => parse(bytes, { ...header, delimiter })[0]?.length > 1);
+}
+
+/** Each row of the CSV file is one sample. */
 export function readTrace(file: string): FakeSample[] {
-  const rows = parse<TraceRow>(readFileSync(file), {
-    bom: true,
-    trim: true,
-    skip_empty_lines: true,
-    skip_records_with_empty_values: true,
-    relax_column_count_less: true,
-    record_delimiter: ['\r\n', '\n', '\r'],
+  const bytes = readFileSync(file);
+  const rows = parse<TraceRow>(bytes, {
+    ...LAYOUT,
+    delimiter: delimiterOf(bytes),
     columns: (header: string[]) => checkedColumns(file, header),
   });
-  return rows.map(({ time = '', mgdl = '', source, arrives }, index) => {
+  return rows.map(({ time = '', mgdl = '', source, arrives, leaves, id, manual = '' }, index) => {
     const row = `${file}, row ${index + 1}:`;
     return {
-      id: `row-${index + 1}`,
+      id: id || `row-${index + 1}`,
       timestamp: time,
       valueMgdl: parseValue(mgdl, `${row} mgdl`),
       source: source || 'Recorded trace',
       offsetMinutes: parseTime(time, `${row} time`).offsetMinutes,
       arrivesAt: arrives ? parseTime(arrives, `${row} arrives`).epochMs : undefined,
+      leavesAt: leaves ? parseTime(leaves, `${row} leaves`).epochMs : undefined,
+      manual: parseFlag(manual, `${row} manual`),
     };
   });
 }

@@ -4,13 +4,11 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { NO_ANSWERS } from '@/lib/glucose/insights/questions';
 import { appStorage } from '@/lib/storage/appStorage';
-import { at, isWeekend, MINUTE, samplesOf, TODAY } from '@/tests/support/fixtures';
+import { at, isWeekend, MINUTE, samplesOf, TODAY, weekendLunches } from '@/tests/support/fixtures';
 import { phone } from './phone';
 import { acceptNotice, install, open, pickTime, settle, setUp, tap, waitUntil } from './user';
 
 const level = (days, value = 120) => samplesOf(days, () => value, 24);
-const weekendLunches = () =>
-  samplesOf(21, ({ date, hour }) => (isWeekend(date) && hour >= 11 && hour < 14 ? 220 : 120), 24);
 const WEEKEND_INSIGHT = 'Lunchtimes are in range less often at weekends';
 const TILE = /Expected .* Spike risk/;
 
@@ -67,7 +65,7 @@ describe('acceptance checks', () => {
     await tap('7 days');
     const rows = screen.getAllByTestId('heatmap-row');
     expect(rows.map((row) => within(row).getAllByTestId(/^cell-/).length)).toEqual(Array(7).fill(24));
-    expect((await appStorage.settings()).heatmapDays).toBe(7);
+    expect((await appStorage.settings.load()).heatmapDays).toBe(7);
   });
 
   it('7. Missing hours: a 2-hour gap is grey', async () => {
@@ -114,7 +112,7 @@ describe('acceptance checks', () => {
   });
 
   it('10. Dismissed insight: stays away after a re-sync, and is back after 14 days', async () => {
-    await setUp(weekendLunches());
+    await setUp(weekendLunches(21));
     await tap(`Dismiss: ${WEEKEND_INSIGHT}`);
     await tap('Undo');
     await tap(`Dismiss: ${WEEKEND_INSIGHT}`);
@@ -145,7 +143,7 @@ describe('acceptance checks', () => {
   });
 
   it('12. Delete all data: back to Welcome, with no table, key, notification or task left', async () => {
-    await setUp(weekendLunches());
+    await setUp(weekendLunches(21));
     await tap(/^Daily questions/);
     await tap('Yes');
     await tap('Done');
@@ -215,7 +213,7 @@ describe('everyday use', () => {
     await install([]);
     screen.unmount();
     const damage = 'not a database '.repeat(100);
-    await appStorage.changeSettings({ setupStage: 'done' });
+    await appStorage.settings.change({ setupStage: 'done' });
     writeFileSync(`${phone.folder}/glucose.db`, damage);
     await open();
     await tap('Try again');

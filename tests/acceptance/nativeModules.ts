@@ -28,8 +28,15 @@ jest.mock('expo-sqlite', () => {
       const sql = await fileFor(name).open();
       return {
         execAsync: sql.exec,
-        runAsync: (text, params) => sql.run(text, ...params),
-        getAllAsync: (text, params) => sql.all(text, ...params),
+        prepareAsync: async (text) => ({
+          async executeAsync(params) {
+            const returnsRows = /^\s*(SELECT|WITH|PRAGMA)|RETURNING/.test(text);
+            if (mockPhone.failingSql?.statement.test(text)) throw new Error(mockPhone.failingSql.message);
+            const rows = await sql[returnsRows ? 'all' : 'run'](text, ...params);
+            return { getAllAsync: async () => rows ?? [] };
+          },
+          finalizeAsync: async () => {},
+        }),
         closeAsync: sql.close,
       };
     },

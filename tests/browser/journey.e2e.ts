@@ -106,3 +106,22 @@ test('readings and settings are still there after a reload', async ({ page }) =>
   await expect(button(page, /^Morning\./)).toHaveAttribute('aria-label', forecast!);
   await expect(shownText(page, 'Expected range, mmol/L')).toBeVisible();
 });
+
+test('a notice that two sources disagree leads to a choice, and the figures follow it', async ({ page }) => {
+  await openPreview(page, '?feed=two');
+  await completeSetup(page);
+  const dinnerFrom = async () =>
+    Number(/Expected (\d+)/.exec((await button(page, /^Dinner\./).getAttribute('aria-label'))!)![1]);
+  const before = await dinnerFrom();
+  await expect(shownText(page, /Sample CGM and Juggluco gave very different values/)).toBeVisible();
+
+  await button(page, 'Choose a source').click();
+  await expect(shownText(page, /^0 of [\d,]+ readings counted/)).toBeVisible();
+  await page.getByRole('radio', { name: 'Juggluco' }).click();
+  await expect(shownText(page, 'Your figures now use Juggluco first.')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await expect(heading(page, 'Today')).toBeVisible();
+  await expect(shownText(page, 'Your sources disagree')).toBeHidden();
+  expect(await dinnerFrom()).toBe(before - 40);
+});

@@ -8,27 +8,31 @@ export interface HealthConnectPhone {
   granted: boolean;
   denials: number;
   hasBackgroundReads: boolean;
+  /** The app is not in front. */
+  behind: boolean;
   /** Reads left before the rate limit. */
   quota: number;
   lastToken: null | '';
   pagesForEver: boolean;
-  samples: GlucoseSample[];
+  /** What the store holds now: a test deletes a sample by taking it out. */
+  samples: (GlucoseSample & { fromMeter?: boolean })[];
 }
 
 function nativeError(code: string, message: string): Error {
   return Object.assign(new Error(message), { code });
 }
 
-function toRecord({ id, timestamp, valueMgdl, source, offsetMinutes }: GlucoseSample): HealthConnectRecord {
+function toRecord(sample: HealthConnectPhone['samples'][number]): HealthConnectRecord {
+  const { id, timestamp, valueMgdl, source, offsetMinutes, manual, fromMeter } = sample;
   return {
     time: timestamp.replace('.000Z', 'Z'),
     // The native side sends null where the types say undefined.
     zoneOffset: offsetMinutes === undefined ? (null as never) : { id: '', totalSeconds: offsetMinutes * 60 },
     level: { inMilligramsPerDeciliter: valueMgdl, inMillimolesPerLiter: valueMgdl / 18 },
-    specimenSource: 1,
+    specimenSource: fromMeter ? 2 : 1,
     mealType: 0,
     relationToMeal: 0,
-    metadata: { id, dataOrigin: source },
+    metadata: { id, dataOrigin: source, recordingMethod: manual ? 3 : 2 },
   };
 }
 
@@ -73,6 +77,8 @@ export function healthConnectStandIn(phone: HealthConnectPhone): HealthConnectAp
 
     async readRecords(_type, { timeRangeFilter, pageSize = 1000, pageToken }) {
       if (grants().length === 0) throw nativeError('PERMISSION_ERROR', 'Caller lacks READ_BLOOD_GLUCOSE');
+      if (phone.behind && !phone.hasBackgroundReads)
+        throw nativeError('PERMISSION_ERROR', 'Caller must be in foreground');
       if (phone.quota-- <= 0) throw nativeError('UNDERLYING_ERROR', 'API call quota exceeded');
       if (pageSize > 5000 || pageToken === '' || timeRangeFilter.operator !== 'between') {
         throw nativeError('ARGUMENT_VALIDATION_ERROR', 'Bad request');

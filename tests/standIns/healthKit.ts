@@ -9,6 +9,7 @@ export interface HealthKitPhone {
   locked: boolean;
   /** Reads can still fail just after unlocking. */
   justUnlocked: boolean;
+  /** What the store holds now: a test deletes a sample by taking it out. */
   samples: (GlucoseSample & { zone?: string })[];
 }
 
@@ -28,7 +29,10 @@ function toHealthKit(
     startDate: date,
     endDate: date,
     hasUndeterminedDuration: false,
-    metadata: sample.zone ? { HKTimeZone: sample.zone } : {},
+    metadata: {
+      ...(sample.zone && { HKTimeZone: sample.zone }),
+      ...(sample.manual && { HKWasUserEntered: true }),
+    },
     sourceRevision: {
       operatingSystemVersion: '26.0',
       source: {

@@ -1,8 +1,9 @@
 import { fromDateKey } from '@/lib/format/dates';
 import { midnightOf } from '@/lib/glucose/calendar';
+import { chooseReadings } from '@/lib/glucose/readings/choose';
 import { History } from '@/lib/glucose/readings/history';
-import { DEFAULT_SETTINGS } from '@/lib/glucose/settings';
-import { buildSlots, groupByDate } from '@/lib/glucose/readings/slots';
+import { DEFAULT_SETTINGS } from '@/lib/storage/settings';
+import { buildSlots, groupByDate, slotIndexAt } from '@/lib/glucose/readings/slots';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -32,17 +33,29 @@ export function pointsOf(days, valueAt, untilHour = 0) {
   return points;
 }
 
+/** Slots from points, each of which is taken to count. */
+export const slotsFrom = (points) =>
+  buildSlots(points.map(([ms, offsetMinutes, value]) => ({ slot: slotIndexAt(ms), offsetMinutes, value })));
+
 export const historyFrom = (points, rules = {}) =>
-  new History(groupByDate(buildSlots(points)), { ...DEFAULT_SETTINGS, ...rules });
+  new History(groupByDate(slotsFrom(points)), { ...DEFAULT_SETTINGS, ...rules });
 
 export const historyOf = (days, valueAt, { untilHour = 0, ...rules } = {}) =>
   historyFrom(pointsOf(days, valueAt, untilHour), rules);
 
+/** Moves a value by 1, towards the middle of the range, once in three hours, so that no feed reads as stuck. */
+export const wobbled = (value, ms) =>
+  Math.floor(ms / (15 * MINUTE)) % 12 === 6 ? value + (value > 125 ? -1 : 1) : value;
+
 /** The same days as health-store samples, on the clock of the zone under test. */
 export const samplesOf = (days, valueAt, untilHour = 0) =>
   pointsOf(days, valueAt, untilHour).map(([ms, , valueMgdl]) =>
-    sampleAt(at(Math.floor(ms / DAY), 0, (ms % DAY) / MINUTE), valueMgdl),
+    sampleAt(at(Math.floor(ms / DAY), 0, (ms % DAY) / MINUTE), wobbled(valueMgdl, ms)),
   );
+
+/** Lunches are high at weekends. The 4th weekend day, which makes that an insight, is 11 days ago. */
+export const weekendLunches = (days) =>
+  samplesOf(days, ({ date, hour }) => (isWeekend(date) && hour >= 11 && hour < 14 ? 220 : 120), 24);
 
 export const sampleAt = (epochMs, valueMgdl = 120, more = {}) => ({
   id: `at-${epochMs}`,
@@ -56,6 +69,23 @@ export const sampleAt = (epochMs, valueMgdl = 120, more = {}) => ({
 export function feed(from, to, { every = 5, value = () => 120, more = () => ({}) } = {}) {
   const samples = [];
   for (let time = from; time < to; time += every * MINUTE)
-    samples.push(sampleAt(time, value(time), more(time)));
+    samples.push(sampleAt(time, wobbled(value(time), time), more(time)));
   return samples;
 }
+
+/** One feed's readings with exactly these values, from `from` on. Null is a gap. */
+export const readingsFrom = (from, values, { every = 5, source = 'cgm', manual = false } = {}) =>
+  values.flatMap((valueMgdl, i) =>
+    valueMgdl === null
+      ? []
+      : [{ epochMs: from + i * every * MINUTE, offsetMinutes: 0, valueMgdl, source, manual }],
+  );
+
+/** `count` values that alternate between this one and the next. */
+export const around = (value, count) => Array.from({ length: count }, (_, i) => value + (i % 2));
+
+export const judge = (readings, { now = Infinity, preferredSource = null } = {}) =>
+  chooseReadings(
+    [...readings].sort((a, b) => a.epochMs - b.epochMs || a.valueMgdl - b.valueMgdl),
+    { now, preferredSource },
+  );

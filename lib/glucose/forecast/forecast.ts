@@ -50,12 +50,12 @@ export function estimateFrom(basis: readonly LivedWindow[], weigh: (day: DayNumb
   let inRange = 0;
   let spikeDays = 0;
   let lowDays = 0;
-  for (const { date, slots, tally } of basis) {
+  for (const { date, slots, tally, lows } of basis) {
     const weight = weigh(date);
     pool.addSlots(slots, weight);
     inRange += weight * tally.inRange;
     if (tally.spiked) spikeDays++;
-    if (tally.lows > 0) lowDays++;
+    if (lows.length > 0) lowDays++;
   }
   const [p25, p75] = pool.percentiles(0.25, 0.75);
   return { p25, p75, tirEstimate: inRange / pool.total, basisDays: basis.length, spikeDays, lowDays };
@@ -98,6 +98,11 @@ export function findForecast(
   { date, window }: DatedWindow,
 ): WindowForecast | null {
   return forecasts.find((forecast) => forecast.date === date && forecast.window === window) ?? null;
+}
+
+/** A date's forecasts, in the order of its windows. */
+export function forecastsOn(forecasts: readonly WindowForecast[], date: DayNumber): WindowForecast[] {
+  return WINDOWS.flatMap((window) => findForecast(forecasts, { date, window }) ?? []);
 }
 
 /** A forecast that was there in time stays so, unless a recomputation changes what it said. */

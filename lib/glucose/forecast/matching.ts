@@ -1,5 +1,5 @@
 import type { DayNumber } from '@/lib/format/dates';
-import { dayTypeOf, weekdayOf, type DayType } from '@/lib/glucose/calendar';
+import { dayTypeOf, weekdayOf } from '@/lib/glucose/calendar';
 import { MIN_SLOTS_IN_AN_HOUR, MIN_USABLE_DAYS, type History } from '@/lib/glucose/readings/history';
 import { atLeast } from '@/lib/glucose/statistics';
 
@@ -7,7 +7,8 @@ const SIMILAR_WITHIN_MGDL = 15;
 const MIN_SHARED_HOURS = 12;
 
 /** `all` means that no day matched, so every usable day stands in. */
-export type MatchKind = DayType | 'similarDay' | 'all';
+export const MATCH_KINDS = ['weekday', 'weekend', 'similarDay', 'all'] as const;
+export type MatchKind = (typeof MATCH_KINDS)[number];
 
 export interface Match {
   kind: MatchKind;

@@ -1,78 +1,110 @@
 import * as fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { historyFrom, historyOf, MINUTE, pointsOf, TODAY, wall } from '@/tests/support/fixtures';
+import { usedOf } from '@/lib/glucose/readings/choose';
+import { latelyIn } from '@/lib/glucose/readings/latest';
+import { historyFrom, judge, MINUTE, pointsOf, readingsFrom, TODAY, wall } from '@/tests/support/fixtures';
 import { plotOver } from './band';
 import { forecastFor } from './forecast';
-import { currentOutlook, outlookFrom } from './outlook';
+import { projectFrom } from './bentDays';
+import { currentOutlook } from './outlook';
 import { livedSpan } from '@/lib/glucose/windows';
 
 beforeEach(() => void (process.env.TZ = 'UTC'));
 
 const NOON = wall(TODAY, 12) * MINUTE;
 
-/** Ten level days, then a day whose last readings, up to noon, are these. */
-function outlookAfter(values, { minutesLater = 0, days = 10, newest = values.at(-1) } = {}) {
-  const valueAt = ({ ago, minute }) => (ago === 0 ? (values.at((minute - 725) / 5) ?? values[0]) : 120);
-  const reading = { id: 'a', epochMs: NOON, offsetMinutes: 0, valueMgdl: newest, source: 'cgm' };
-  return currentOutlook(
-    historyOf(days, valueAt, { untilHour: 12.01 }),
-    reading,
-    NOON + minutesLater * MINUTE,
-  );
+/** Ten level days, then two hours that end with these readings at `end`. `others` are further readings. */
+function outlookAfter(values, { minutesLater = 0, days = 10, end = NOON, others = [], source } = {}) {
+  const padded = [...Array(24 - values.length).fill(values[0]), ...values];
+  const judged = judge([...readingsFrom(end - 115 * MINUTE, padded, { source }), ...others]);
+  const points = usedOf(judged).map(({ epochMs, value }) => [epochMs, 0, value]);
+  const history = historyFrom([...pointsOf(days, () => 120), ...points]);
+  return currentOutlook(history, latelyIn(judged, 70), end + minutesLater * MINUTE);
 }
+
+const other = (minutesAgo, value, feed) => ({
+  others: readingsFrom(NOON - minutesAgo * MINUTE, [value], feed),
+});
 
 describe('outlook', () => {
   it('repeats past days when today is like them', () => {
     expect(outlookAfter([120])).toMatchObject({
       window: 'lunch',
-      p25: 120,
-      p75: 120,
-      tirEstimate: 1,
-      until: wall(TODAY, 14),
+      reading: { time: wall(TODAY, 12), mgdl: 120 },
+      figures: { p25: 120, p75: 120, tirEstimate: 1, basisDays: 10 },
     });
   });
 
   it('starts from a high and fades towards the usual level', () => {
     // 23 slots are left; the 6th and 18th lowest lie 90 and 30 minutes on.
     const bent = (minutes) => Math.round(120 * (300 / 120) ** Math.exp(-minutes / 100));
-    const outlook = outlookAfter([300]);
-    expect(outlook).toMatchObject({ p25: bent(90), p75: bent(30), readingMgdl: 300 });
-    expect(outlook.spikeChance).toBeGreaterThan(0.95);
+    const { figures } = outlookAfter([300]);
+    expect(figures).toMatchObject({ p25: bent(90), p75: bent(30) });
+    expect(figures.spikeChance).toBeGreaterThan(0.95);
   });
 
   it('runs higher when rising than when falling', () => {
-    expect(outlookAfter([130, 140, 150, 160]).p75).toBeGreaterThan(outlookAfter([190, 180, 170, 160]).p75);
+    expect(outlookAfter([130, 140, 150, 160]).figures.p75).toBeGreaterThan(
+      outlookAfter([190, 180, 170, 160]).figures.p75,
+    );
   });
 
-  it('is withheld below the low limit, even when rising', () => {
-    expect(outlookAfter([50, 55, 60, 69])).toBeNull();
-    expect(outlookAfter([70])).not.toBeNull();
+  it.each([
+    ['low', [50, 55, 60, 69]],
+    ['low', [69, 75, 80, 85, 90, 95, 100]],
+    [undefined, [69, 70, 75, 80, 85, 90, 95, 100]],
+    ['low', [60], { minutesLater: 200, source: 'dexcom' }],
+    ['low', [60], { days: 2 }],
+    ['low', [120], other(30, 60, { source: 'meter' })],
+    [undefined, [120], other(31, 60, { source: 'meter' })],
+    ['low', [120], other(5, 15, { manual: true })],
+    [undefined, [120], other(5, 14, { manual: true })],
+    [undefined, [120], other(5, 21, { source: 'mmol' })],
+    ['nearLow', [79]],
+    [undefined, [80]],
+    ['nearLow', [90], { ...other(-1, 79), minutesLater: 1 }],
+    ['nearLow', [72], { ...other(-1, 82), minutesLater: 1 }],
+    ['falling', [116, 110, 105, 100]],
+    [undefined, [115, 110, 105, 100]],
+    [undefined, [120], { minutesLater: 30 }],
+    ['oldReading', [120], { minutesLater: 31 }],
+    ['oldReading', [60], { minutesLater: 181 }],
+    ['tooFewDays', [120], { days: 6 }],
+    [undefined, [120], { days: 7 }],
+    ['afterGap', [120, null, null, null, null, 120, 120, 120]],
+    [undefined, [120, null, null, null, 120]],
+    ['jumpy', [120, 171]],
+    [undefined, [120, 170]],
+    [undefined, [120, null, 220]],
+    ['jumpy', [222, ...Array(7).fill(171)]],
+    [undefined, [222, ...Array(8).fill(171)]],
+  ])('is withheld as %s after %j %j', (reason, values, options) => {
+    const { withheld, figures } = outlookAfter(values, options);
+    expect([withheld, Boolean(figures)]).toEqual([reason, !reason]);
   });
 
-  it('is withheld when twice the last 15 minutes’ change would end below the limit', () => {
-    expect(outlookAfter([116, 110, 105, 100])).toBeNull();
-    expect(outlookAfter([115, 110, 105, 100])).not.toBeNull();
+  it('cites the reading that was low', () => {
+    expect(outlookAfter([120], other(10, 58, { manual: true })).reading).toEqual({
+      time: wall(TODAY, 11, 50),
+      mgdl: 58,
+    });
   });
 
-  it('is withheld when the newest reading is low though its slot is not', () => {
-    expect(outlookAfter([72], { newest: 68 })).toBeNull();
-  });
-
-  it('needs a reading at most 30 minutes old, and 7 usable days', () => {
-    expect(outlookAfter([120], { minutesLater: 30 })).not.toBeNull();
-    expect(outlookAfter([120], { minutesLater: 31 })).toBeNull();
-    expect(outlookAfter([120], { days: 6 })).toBeNull();
+  it('stays to the last minute of a window', () => {
+    const end = wall(TODAY, 13, 55) * MINUTE;
+    for (const minutesLater of [0, 4])
+      expect(outlookAfter([150], { end, minutesLater })).toMatchObject({
+        window: 'lunch',
+        figures: { p25: 150, p75: 150 },
+      });
   });
 
   it('covers the running night after midnight', () => {
-    const now = wall(TODAY, 2) * MINUTE;
-    const reading = { id: 'a', epochMs: now, offsetMinutes: 0, valueMgdl: 120, source: 'cgm' };
-    const outlook = currentOutlook(
-      historyOf(10, () => 120, { untilHour: 2.01 }),
-      reading,
-      now,
-    );
-    expect(outlook).toMatchObject({ date: TODAY - 1, window: 'overnight', until: wall(TODAY, 7), p75: 120 });
+    expect(outlookAfter([120], { end: wall(TODAY, 2) * MINUTE })).toMatchObject({
+      date: TODAY - 1,
+      window: 'overnight',
+      figures: { p75: 120 },
+    });
   });
 });
 
@@ -116,7 +148,9 @@ describe('no look-ahead', () => {
         const [known, later] = [[], future].map((readings) => {
           const history = withFuture(start, readings);
           const [latest] = history.slotsIn({ start: start - 5, end: start });
-          return latest && outlookFrom(history, latest, { date, span: { start, end: start + 120 } });
+          return (
+            latest && projectFrom(history, { ...latest, earlier: 120 }, date, { start, end: start + 120 })
+          );
         });
         if (known) given++;
         expect(later).toEqual(known);

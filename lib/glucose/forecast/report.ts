@@ -2,7 +2,8 @@ import type { DayNumber } from '@/lib/format/dates';
 import { glucosePlaceholder } from '@/lib/format/glucose';
 import { formatPercent, plural } from '@/lib/format/numbers';
 import { capitalise, decapitalise } from '@/lib/format/words';
-import type { DayType } from '@/lib/glucose/calendar';
+import { DAY_MINUTES, toMinutes } from '@/lib/format/times';
+import type { DayType, WallTime } from '@/lib/glucose/calendar';
 import { hasLowsMarker, type WindowForecast } from './forecast';
 import { MIN_USABLE_DAYS } from '@/lib/glucose/readings/history';
 import type { Finding } from '@/lib/glucose/insights/types';
@@ -19,8 +20,10 @@ export interface DayReport {
   dayType: DayType;
   similarDays: DayNumber[];
   generatedAt: string;
-  /** False while it lacks a forecast or a fresh read, so that a later sync that day writes it again. */
-  settled: boolean;
+}
+
+export function isReportDue(time: WallTime, reportTime: string): boolean {
+  return time % DAY_MINUTES >= toMinutes(reportTime);
 }
 
 export interface ReportFacts {

@@ -31,7 +31,7 @@ function outcomeOf(lived: LivedWindow, now: WallTime): Outcome | null {
   const tir = actualTirOf(lived, now);
   if (tir === null) return null;
   const [p25, p75] = new Pool().addSlots(lived.slots, 1).percentiles(0.25, 0.75);
-  return { p25, p75, tir, spiked: lived.tally.spiked, hadLow: lived.tally.lows > 0 };
+  return { p25, p75, tir, spiked: lived.tally.spiked, hadLow: lived.lows.length > 0 };
 }
 
 function phaseOf(span: Span, now: WallTime): WindowStatus['phase'] {

@@ -23,7 +23,17 @@ function isDismissed({ dismissedOn }: Pick<Insight, 'dismissedOn'>, today: DayNu
 
 function holding(insight: Omit<Insight, 'state'>, today: DayNumber): Insight {
   if (isDismissed(insight, today)) return { ...insight, state: 'dismissed' };
-  return { ...insight, dismissedOn: null, state: insight.pinned ? 'pinned' : 'active' };
+  return { ...insight, state: insight.pinned ? 'pinned' : 'active' };
+}
+
+/** Dates that a clock far ahead gave an insight are brought back to today. */
+function datedBy(today: DayNumber, { firstSeen, dismissedOn }: Pick<Insight, 'firstSeen' | 'dismissedOn'>) {
+  const isAhead = dismissedOn !== null && dismissedOn - today > DISMISSAL_DAYS;
+  return {
+    firstSeen: Math.min(firstSeen, today),
+    lastSeen: today,
+    dismissedOn: isAhead ? today : dismissedOn,
+  };
 }
 
 /** The insights to store, given those stored and the patterns that hold now. */
@@ -42,11 +52,15 @@ export function reconcile(
       pinned: false,
       dismissedOn: null,
     };
-    return holding({ ...known, ...finding, lastSeen: today }, today);
+    return holding({ ...known, ...finding, ...datedBy(today, known) }, today);
   });
   const lapsed = stored
     .filter((insight) => !findings.some((finding) => isSamePattern(insight, finding)))
-    .filter((insight) => today - insight.lastSeen <= MEMORY_DAYS || isDismissed(insight, today))
+    // What the user did is never forgotten by the date alone, since the clock may be wrong.
+    .filter(
+      ({ lastSeen, pinned, dismissedOn }) =>
+        today - lastSeen <= MEMORY_DAYS || pinned || dismissedOn !== null,
+    )
     .map((insight): Insight => ({ ...insight, state: 'expired' }));
   return [...current, ...lapsed];
 }
@@ -76,6 +90,6 @@ export function visibleInsights(all: readonly Insight[], today: DayNumber): Insi
         Number(b.pinned) - Number(a.pinned) ||
         Number(a.couldBeChance) - Number(b.couldBeChance) ||
         b.priority - a.priority ||
-        b.createdAt.localeCompare(a.createdAt),
+        Date.parse(b.createdAt) - Date.parse(a.createdAt),
     );
 }

@@ -1,7 +1,10 @@
 import type { DayNumber } from '@/lib/format/dates';
 import type { WindowName } from '@/lib/glucose/windows';
 
-export type InsightType = 'weekpart' | 'similarDay' | 'newShift' | 'longTrend' | 'event';
+export const INSIGHT_TYPES = ['weekpart', 'similarDay', 'newShift', 'longTrend', 'event'] as const;
+export type InsightType = (typeof INSIGHT_TYPES)[number];
+
+export const INSIGHT_STATES = ['active', 'pinned', 'dismissed', 'expired'] as const;
 
 export interface EvidenceGroup {
   label: string;
@@ -27,7 +30,7 @@ export interface Finding {
 
 export interface Insight extends Finding {
   id: string;
-  state: 'active' | 'pinned' | 'dismissed' | 'expired';
+  state: (typeof INSIGHT_STATES)[number];
   firstSeen: DayNumber;
   lastSeen: DayNumber;
   createdAt: string;

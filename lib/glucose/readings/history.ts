@@ -1,7 +1,10 @@
 import type { DayNumber } from '@/lib/format/dates';
-import { dateOf, midnightOf, type Span } from '@/lib/glucose/calendar';
+import { DAY_MINUTES } from '@/lib/format/times';
+import { dateOf, datesFrom, midnightOf, type Span } from '@/lib/glucose/calendar';
+import { findLows, type Low } from './lows';
 import { isUsableDay, type Slot, type SlotsByDate } from './slots';
 import { tallyOf, type Tally, type TargetRange } from './tally';
+import { cutterFor, inLivedOrder } from './timeline';
 import { WINDOWS, windowSpan, type WakeTimes, type WindowName } from '@/lib/glucose/windows';
 
 /** The settings that figures depend on. */
@@ -16,6 +19,7 @@ export interface LivedWindow {
   span: Span;
   slots: Slot[];
   tally: Tally;
+  lows: Low[];
 }
 
 function remembered<T>(work: (date: DayNumber) => T): (date: DayNumber) => T {
@@ -30,36 +34,40 @@ function remembered<T>(work: (date: DayNumber) => T): (date: DayNumber) => T {
 /** Days of slots under one set of rules. Each day is cut into windows and hours once, on demand. */
 export class History {
   private readonly usableDates: DayNumber[];
+  /** Oldest first. They are found on the whole timeline, so that no boundary cuts one in two. */
+  readonly lows: Low[];
 
   constructor(
     private readonly days: SlotsByDate,
     readonly rules: Rules,
   ) {
-    this.usableDates = [...days.keys()]
-      .filter((date) => isUsableDay(this.slotsOn(date).length))
-      .sort((a, b) => a - b);
+    const dates = [...days.keys()].sort((a, b) => a - b);
+    this.usableDates = dates.filter((date) => isUsableDay(this.slotsOn(date).length));
+    this.lows = findLows(inLivedOrder(dates.map((date) => this.slotsOn(date))), rules.lowMgdl);
   }
 
   slotsOn(date: DayNumber): Slot[] {
     return this.days.get(date) ?? [];
   }
 
-  slotsIn({ start, end }: Span): Slot[] {
-    const found: Slot[] = [];
-    let inOrder = true;
-    let previous = -Infinity;
-    for (let date = dateOf(start); midnightOf(date) < end; date++) {
-      const slots = this.slotsOn(date);
-      for (let i = 0, count = slots.length; i < count; i++) {
-        const slot = slots[i];
-        if (slot.time < start || slot.time >= end) continue;
-        if (slot.index < previous) inOrder = false;
-        previous = slot.index;
-        found.push(slot);
-      }
-    }
-    // Two dates interleave after a flight west over midnight.
-    return inOrder ? found : found.sort((a, b) => a.index - b.index);
+  private readonly cutterOn = remembered((date) => cutterFor(this.slotsOn(date)));
+
+  slotsIn(span: Span): Slot[] {
+    const [first, last] = [dateOf(span.start), dateOf(span.end - 1)];
+    if (first === last) return this.cutterOn(first)(span);
+    return inLivedOrder(datesFrom(first, last).map((date) => this.cutterOn(date)(span)));
+  }
+
+  /** The lows that were below the limit at some time in the span. */
+  lowsIn({ start, end }: Span): Low[] {
+    // A change of zone moves a low's slots by under a day.
+    const [from, to] = [start - DAY_MINUTES, end + DAY_MINUTES];
+    return this.lows.filter(
+      (low) =>
+        low.start < to &&
+        low.start + low.minutes > from &&
+        low.slots.some(({ time }) => time >= start && time < end),
+    );
   }
 
   /** The days that a date's figures rest on, oldest first. */
@@ -71,7 +79,7 @@ export class History {
     const entries = WINDOWS.map((window) => {
       const span = windowSpan(date, window, this.rules);
       const slots = this.slotsIn(span);
-      return [window, { date, span, slots, tally: tallyOf(slots, this.rules) }];
+      return [window, { date, span, slots, tally: tallyOf(slots, this.rules), lows: this.lowsIn(span) }];
     });
     return Object.fromEntries(entries);
   });

@@ -1,85 +1,75 @@
-import { roundHalfUp } from '@/lib/format/numbers';
-import { HOUR_MS, MINUTE_MS, phoneOffsetAt, wallTimeAt, type WallTime } from '@/lib/glucose/calendar';
-import { levelOf, type Level, type TargetRange } from './tally';
+import { phoneOffsetAt } from '@/lib/glucose/calendar';
 
 /** A value as the health store hands it over. Any field may be malformed. */
 export interface GlucoseSample {
   id: string;
   timestamp: string;
   valueMgdl: number;
+  /** The writing app's bundle or package id. */
   source: string;
+  /** That app's own name, where the store gives it. */
+  sourceName?: string;
   /** Minutes east of UTC, when the writing app recorded it. */
   offsetMinutes?: number;
+  /** Marked as typed in, or as from a meter. */
+  manual?: boolean;
 }
 
-export interface Reading {
-  id: string;
-  epochMs: number;
-  valueMgdl: number;
+/** One source's samples. Those that it marks as manual are a second feed. */
+export interface Feed {
   source: string;
-  offsetMinutes: number;
+  manual: boolean;
 }
 
-/** Error codes, and mmol/L stored as mg/dL, fall outside these. 39 and 401 (LOW and HIGH) fall inside. */
-export const PLAUSIBLE_MGDL = { min: 15, max: 1000 };
+export interface Reading extends Feed {
+  epochMs: number;
+  offsetMinutes: number;
+  valueMgdl: number;
+}
+
+export interface StoredReading extends Reading {
+  id: string;
+}
+
+/** What one read of the health store brought. */
+export interface Screened {
+  readings: StoredReading[];
+  /** Keys, so that a sample seen by many syncs is counted once. */
+  skipped: string[];
+  /** Each source that had a sample with a valid time. */
+  sources: Map<string, { earliestMs: number; name: string | null }>;
+}
+
+export const PLAUSIBLE_MGDL = { min: 2, max: 1000 };
 
 const MAX_OFFSET_MINUTES = 18 * 60;
 
-function toReading(sample: GlucoseSample): Reading | null {
-  const { id, valueMgdl, offsetMinutes = NaN } = sample;
-  const epochMs = Date.parse(sample.timestamp);
-  const plausible =
-    typeof valueMgdl === 'number' && valueMgdl >= PLAUSIBLE_MGDL.min && valueMgdl <= PLAUSIBLE_MGDL.max;
-  if (!id || !(epochMs > 0) || !plausible) return null;
-  const hasOffset = Number.isInteger(offsetMinutes) && Math.abs(offsetMinutes) <= MAX_OFFSET_MINUTES;
-  return {
-    id,
-    epochMs,
-    valueMgdl,
-    source: sample.source ?? '',
-    offsetMinutes: hasOffset ? offsetMinutes : phoneOffsetAt(epochMs),
-  };
+/** An offset of 0 is not believed: one Libre bridge stamps it on every record. */
+function offsetOf({ offsetMinutes = 0 }: GlucoseSample, epochMs: number): number {
+  const isOwn =
+    offsetMinutes !== 0 && Number.isInteger(offsetMinutes) && Math.abs(offsetMinutes) <= MAX_OFFSET_MINUTES;
+  return isOwn ? offsetMinutes : phoneOffsetAt(epochMs);
 }
 
-/** Skipped samples come back as keys, so that one seen by many syncs is counted once. */
-export function screenSamples(samples: readonly GlucoseSample[]): { readings: Reading[]; skipped: string[] } {
-  const readings: Reading[] = [];
+export function screenSamples(samples: readonly GlucoseSample[]): Screened {
+  const readings = new Map<string, StoredReading>();
   const skipped: string[] = [];
-  for (const sample of samples) {
-    const reading = toReading(sample);
-    if (reading) readings.push(reading);
-    else skipped.push(sample.id || `${sample.timestamp} ${sample.source}`);
+  const sources: Screened['sources'] = new Map();
+  for (let i = 0; i < samples.length; i++) {
+    const sample = samples[i];
+    const { id, valueMgdl } = sample;
+    const source = sample.source ?? '';
+    const epochMs = Date.parse(sample.timestamp);
+    const isTimed = epochMs > 0;
+    if (isTimed && epochMs < (sources.get(source)?.earliestMs ?? Infinity)) {
+      sources.set(source, { earliestMs: epochMs, name: sample.sourceName || null });
+    }
+    const isPlausible =
+      typeof valueMgdl === 'number' && valueMgdl >= PLAUSIBLE_MGDL.min && valueMgdl <= PLAUSIBLE_MGDL.max;
+    if (id && isTimed && isPlausible) {
+      const offsetMinutes = offsetOf(sample, epochMs);
+      readings.set(id, { id, epochMs, offsetMinutes, valueMgdl, source, manual: Boolean(sample.manual) });
+    } else skipped.push(id || `${sample.timestamp} ${source}`);
   }
-  return { readings, skipped };
-}
-
-/** `delayed` is a Dexcom feed doing what it always does; `stopped` raises "No recent data". */
-export type Freshness = 'live' | 'old' | 'delayed' | 'stopped';
-
-export function freshnessOf(newest: Reading | null, now: number): Freshness {
-  if (!newest) return 'stopped';
-  const age = now - newest.epochMs;
-  if (age <= 15 * MINUTE_MS) return 'live';
-  // Dexcom's apps write to the health store three hours late.
-  if (/dexcom/i.test(newest.source)) return age > 6 * HOUR_MS ? 'stopped' : 'delayed';
-  return age > 3 * HOUR_MS ? 'stopped' : 'old';
-}
-
-export interface LatestReading {
-  valueMgdl: number;
-  level: Level;
-  time: WallTime;
-  ageMs: number;
-  live: boolean;
-}
-
-export function latestOf(newest: Reading | null, range: TargetRange, now: number): LatestReading | null {
-  if (!newest) return null;
-  return {
-    valueMgdl: newest.valueMgdl,
-    level: levelOf(roundHalfUp(newest.valueMgdl), range),
-    time: wallTimeAt(newest.epochMs, newest.offsetMinutes),
-    ageMs: now - newest.epochMs,
-    live: freshnessOf(newest, now) === 'live',
-  };
+  return { readings: [...readings.values()], skipped, sources };
 }

@@ -1,7 +1,8 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { roundHalfUp } from '@/lib/format/numbers';
 import { dateOf, MINUTE_MS, type Span, type WallTime } from '@/lib/glucose/calendar';
-import { atLeast } from '@/lib/glucose/statistics';
+import type { Interval } from '@/lib/glucose/intervals';
+import { atLeast, mean } from '@/lib/glucose/statistics';
 
 /** Five minutes with a value. Every figure counts these, so that all sensors weigh alike. */
 export interface Slot {
@@ -14,7 +15,12 @@ export interface Slot {
   measured: boolean;
 }
 
-export type ReadingPoint = [epochMs: number, offsetMinutes: number, valueMgdl: number];
+/** What a slot needs of a reading: the slot's index, the UTC offset and whole mg/dL. */
+export interface SlotReading {
+  slot: number;
+  offsetMinutes: number;
+  value: number;
+}
 
 /** Each date's slots, in the order they were lived. */
 export type SlotsByDate = Map<DayNumber, Slot[]>;
@@ -23,39 +29,38 @@ export const SLOT_MINUTES = 5;
 export const SLOT_MS = SLOT_MINUTES * MINUTE_MS;
 export const SLOTS_PER_DAY = 288;
 export const MAX_CARRIED_SLOTS = 3;
-const MIN_COVERAGE = 0.7;
+export const MIN_COVERAGE = 0.7;
+
+/** Values further apart than this are not one measurement. */
+export const MAX_AGREEING_MGDL = 30;
 
 export function slotIndexAt(epochMs: number): number {
   return Math.floor(epochMs / SLOT_MS);
 }
 
-/** `points` must be in time order. */
-export function buildSlots(points: readonly ReadingPoint[]): Slot[] {
+/** `readings` must be in time order. */
+export function buildSlots(readings: readonly SlotReading[]): Slot[] {
   const slots: Slot[] = [];
-  let open: Slot | undefined;
-  let total = 0;
-  let count = 0;
-  for (let i = 0; i < points.length; i++) {
-    const point = points[i];
-    const index = slotIndexAt(point[0]);
-    const value = roundHalfUp(point[2]);
-    if (open && open.index === index) {
-      total += value;
-      open.value = roundHalfUp(total / ++count);
-      continue;
-    }
-    if (open && index - open.index - 1 <= MAX_CARRIED_SLOTS) {
-      for (let step = 1; open.index + step < index; step++) {
-        const time = open.time + step * SLOT_MINUTES;
-        slots.push({ index: open.index + step, time, value: open.value, measured: false });
+  let previous: Slot | undefined;
+  for (let from = 0, to = 1, count = readings.length; from < count; from = to++) {
+    const { slot: index, offsetMinutes } = readings[from];
+    while (to < count && readings[to].slot === index) to++;
+    if (previous && index - previous.index - 1 <= MAX_CARRIED_SLOTS) {
+      for (let step = 1; previous.index + step < index; step++) {
+        const time = previous.time + step * SLOT_MINUTES;
+        slots.push({ index: previous.index + step, time, value: previous.value, measured: false });
       }
     }
-    open = { index, time: index * SLOT_MINUTES + point[1], value, measured: true };
-    slots.push(open);
-    total = value;
-    count = 1;
+    const value = to - from === 1 ? readings[from].value : jointValue(readings.slice(from, to));
+    slots.push((previous = { index, time: index * SLOT_MINUTES + offsetMinutes, value, measured: true }));
   }
   return slots;
+}
+
+/** The mean or, of readings that disagree, the lowest: a hidden low is the worse mistake. */
+function jointValue(readings: readonly SlotReading[]): number {
+  const values = readings.map(({ value }) => value).sort((a, b) => a - b);
+  return values[values.length - 1] - values[0] > MAX_AGREEING_MGDL ? values[0] : roundHalfUp(mean(values));
 }
 
 export function groupByDate(slots: readonly Slot[]): SlotsByDate {
@@ -69,22 +74,41 @@ export function groupByDate(slots: readonly Slot[]): SlotsByDate {
   return days;
 }
 
-/** The dates that change, with their new slots, when `fresh` takes over the indices `first` to `last`. */
+/** A date's new slots, and the earliest time at which they differ from the old. */
+export interface ChangedDay {
+  date: DayNumber;
+  slots: Slot[];
+  from: WallTime;
+}
+
+function firstDifference(a: readonly Slot[], b: readonly Slot[]): WallTime {
+  const isSame = (x: Slot, y?: Slot): boolean =>
+    x.index === y?.index && x.time === y.time && x.value === y.value && x.measured === y.measured;
+  let same = 0;
+  while (same < a.length && isSame(a[same], b[same])) same++;
+  return a
+    .slice(same)
+    .concat(b.slice(same))
+    .reduce((earliest, { time }) => Math.min(earliest, time), Infinity);
+}
+
+/** The dates that change when `fresh` takes over these slot indices. */
 export function spliceSlots(
   stored: SlotsByDate,
   fresh: readonly Slot[],
-  first: number,
-  last: number,
-): SlotsByDate {
-  const replaced = (slot: Slot): boolean => slot.index >= first && slot.index <= last;
-  const changed = groupByDate(fresh.filter(replaced));
-  for (const [date, slots] of stored) {
-    if (!changed.has(date) && !slots.some(replaced)) continue;
-    const before = slots.filter((slot) => slot.index < first);
-    const after = slots.filter((slot) => slot.index > last);
-    changed.set(date, before.concat(changed.get(date) ?? [], after));
-  }
-  return changed;
+  { first, last }: Interval,
+): ChangedDay[] {
+  const incoming = groupByDate(fresh.filter(({ index }) => index >= first && index <= last));
+  return [...new Set([...stored.keys(), ...incoming.keys()])].flatMap((date) => {
+    const old = stored.get(date) ?? [];
+    const before = old.filter(({ index }) => index < first);
+    const slots = before.concat(
+      incoming.get(date) ?? [],
+      old.filter(({ index }) => index > last),
+    );
+    const from = firstDifference(old, slots);
+    return from < Infinity ? [{ date, slots, from }] : [];
+  });
 }
 
 export function isWellCovered(covered: number, expected: number): boolean {

@@ -8,9 +8,6 @@ export interface TargetRange {
 /** A spike is any slot above this, whatever the target range. */
 export const SPIKE_MGDL = 250;
 
-/** A low lasts at least 15 minutes. */
-const SLOTS_IN_A_LOW = 3;
-
 export type Level = 'low' | 'inRange' | 'high' | 'veryHigh';
 
 export function levelOf(wholeMgdl: number, range: TargetRange): Level {
@@ -26,7 +23,6 @@ export interface Tally {
   below: number;
   inRange: number;
   above: number;
-  lows: number;
   spiked: boolean;
   min: number;
   max: number;
@@ -39,9 +35,6 @@ export function tallyOf(slots: readonly Slot[], { lowMgdl, highMgdl }: TargetRan
   let measured = 0;
   let below = 0;
   let above = 0;
-  let lows = 0;
-  let run = 0;
-  let lastBelow = -Infinity;
   let min = Infinity;
   let max = -Infinity;
   let sum = 0;
@@ -49,12 +42,8 @@ export function tallyOf(slots: readonly Slot[], { lowMgdl, highMgdl }: TargetRan
   for (let i = 0; i < count; i++) {
     const slot = slots[i];
     const value = slot.value;
-    if (value < lowMgdl) {
-      below++;
-      run = slot.index === lastBelow + 1 ? run + 1 : 1;
-      lastBelow = slot.index;
-      if (run === SLOTS_IN_A_LOW) lows++;
-    } else if (value > highMgdl) above++;
+    if (value < lowMgdl) below++;
+    else if (value > highMgdl) above++;
     if (slot.measured) measured++;
     if (value < min) min = value;
     if (value > max) max = value;
@@ -62,17 +51,5 @@ export function tallyOf(slots: readonly Slot[], { lowMgdl, highMgdl }: TargetRan
     sumOfSquares += value * value;
   }
   const inRange = count - below - above;
-  return {
-    count,
-    measured,
-    below,
-    inRange,
-    above,
-    lows,
-    spiked: max > SPIKE_MGDL,
-    min,
-    max,
-    sum,
-    sumOfSquares,
-  };
+  return { count, measured, below, inRange, above, spiked: max > SPIKE_MGDL, min, max, sum, sumOfSquares };
 }

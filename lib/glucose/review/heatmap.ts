@@ -44,7 +44,7 @@ export interface Heatmap {
 
 const MIN_SLOTS_IN_A_BLOCK = 24;
 
-function cellOf(hour: Tally, range: TargetRange): HeatCell {
+function cellOf(hour: Tally, hasLow: boolean, range: TargetRange): HeatCell {
   const mean = hour.count >= MIN_SLOTS_IN_AN_HOUR ? roundHalfUp(hour.sum / hour.count) : null;
   return {
     mean,
@@ -52,7 +52,7 @@ function cellOf(hour: Tally, range: TargetRange): HeatCell {
     readings: hour.measured,
     lowest: hour.min,
     highest: hour.max,
-    hasLow: hour.lows > 0,
+    hasLow,
   };
 }
 
@@ -76,13 +76,18 @@ export function heatmapOf(history: History, today: DayNumber, days: HeatmapSpan)
   const dates = datesFrom(today - days + 1, today);
   const hoursByDay = dates.map(history.hoursOn);
   const blocks = Array.from({ length: 24 }, (_, hour) => blockAt(hour, hoursByDay));
+  const lowHours = new Set(
+    history.lows.flatMap(({ slots }) => slots.map(({ time }) => Math.floor(time / 60))),
+  );
   const fullest = Math.max(...blocks.map(({ slots }) => slots));
   const competing = blocks.filter(({ slots }) => slots >= MIN_SLOTS_IN_A_BLOCK && slots * 2 >= fullest);
   return {
     rows: dates.map((date, row) => ({
       date,
       dayType: dayTypeOf(date),
-      cells: hoursByDay[row].map((hour) => cellOf(hour, history.rules)),
+      cells: hoursByDay[row].map((tally, hour) =>
+        cellOf(tally, lowHours.has(date * 24 + hour), history.rules),
+      ),
     })),
     hardest: greatest(competing, ({ tir }) => -tir) ?? null,
     best: greatest(competing, ({ tir }) => tir) ?? null,

@@ -99,7 +99,7 @@ export function scoreContextOf(history: History, date: DayNumber, today: DayNumb
     date,
     final: date < today,
     coverage: day?.coverage ?? 0,
-    lows: whole.lows,
+    lows: history.lowsIn(calendarSpan(date)).length,
     minutesBelow: whole.below * SLOT_MINUTES,
   };
   if (!day || day.score === null) return { ...context, explanation: null };
