@@ -6,7 +6,10 @@ const SUPPORT_ADDRESS = 'support@glucose-forecast-companion.example';
 
 const ACCENT = '#1F7A68';
 
-/** Added by Expo's template or by libraries, for features that the app does not have. */
+/**
+ * Added by Expo's template or by libraries, for features that the app does not have.
+ * INTERNET stays: without it Android reports no network, and the background task never runs.
+ */
 const UNUSED_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -60,12 +63,15 @@ const config: ExpoConfig = {
     // Listed first so that it runs last, after expo-notifications has added its entitlement.
     './plugins/withoutPush.ts',
     './plugins/withoutBackups.ts',
-    './plugins/withoutReleaseInternet.ts',
+    './plugins/withPrivacyActivity.ts',
+    './plugins/withAndroidFiles.ts',
     'expo-router',
     'expo-background-task',
     'expo-mail-composer',
-    'react-native-health-connect',
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // Charts, and taps on them, run from left to right.
+    ['expo-localization', { supportsRTL: false }],
+    // Without scene support, an app built with Xcode 27 crashes at launch.
+    ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT }],
     [
       'expo-splash-screen',

@@ -33,7 +33,8 @@ const BEHIND_SETUP = [
 function Routes(): ReactElement {
   const stage = useSettings((settings) => settings.setupStage);
   const contentStyle = { backgroundColor: useLook().palette.page };
-  const screenOf = { welcome: 'welcome', preferences: 'setup', import: 'importing', access: 'access' };
+  const importing = stage === 'import' || stage === 'access';
+  const setupScreens = { welcome: stage === 'welcome', setup: stage === 'preferences', importing };
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle }}>
       <Stack.Protected guard={stage === 'done'}>
@@ -49,14 +50,15 @@ function Routes(): ReactElement {
           }}
         />
       </Stack.Protected>
-      {Object.entries(screenOf).map(([shownAt, name]) => (
-        <Stack.Protected key={name} guard={stage === shownAt}>
+      {Object.entries(setupScreens).map(([name, shown]) => (
+        <Stack.Protected key={name} guard={shown}>
           <Stack.Screen name={name} />
         </Stack.Protected>
       ))}
-      <Stack.Protected guard={stage === 'done' || stage === 'access'}>
+      <Stack.Protected guard={stage === 'done' || importing}>
         <Stack.Screen name="help" />
       </Stack.Protected>
+      <Stack.Screen name="privacy" />
     </Stack>
   );
 }
@@ -102,14 +104,14 @@ export default function Root(): ReactElement | null {
   return <AppShell>{unopened ? <Unopened /> : <Routes />}</AppShell>;
 }
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
   return (
     <AppShell>
       <CentredPage>
         <Message
           icon="alert-circle-outline"
           title="Something went wrong"
-          text="This screen could not be shown. Your data is safe on this phone."
+          text={`This screen could not be shown. Nothing has been deleted.\n\nCause: ${error}`}
         >
           <PillButton label="Try again" onPress={retry} />
         </Message>

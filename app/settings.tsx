@@ -13,7 +13,7 @@ import { DeleteAll } from '@/components/settings/DeleteAll';
 import { NotificationFields } from '@/components/settings/NotificationFields';
 import { PreferencesFields } from '@/components/settings/PreferencesFields';
 import { LeaveGuard } from '@/components/shell/LeaveGuard';
-import { openHelp } from '@/components/shell/links';
+import { openHelp, openPrivacy } from '@/components/shell/links';
 import { SubPage } from '@/components/shell/SubPage';
 import { SourceList } from '@/components/sources/SourceList';
 import { appInfo, openSystemSettings } from '@/lib/state/device';
@@ -31,7 +31,7 @@ const LIST_CARD = { paddingVertical: GAP.small, gap: 0 };
 export default function Settings(): ReactElement {
   const settings = useSettings((settings) => settings);
   const syncing = useAppState((state) => state.syncing);
-  const notificationsAllowed = useAppState((state) => state.notificationsAllowed);
+  const notifications = useAppState((state) => state.notifications);
   const form = usePreferences();
   const { name, version } = appInfo();
   const { value: totals, ...summary } = useDataSummary();
@@ -43,7 +43,7 @@ export default function Settings(): ReactElement {
       </PreferencesFields>
       <NotificationFields
         settings={settings}
-        allowed={notificationsAllowed}
+        status={notifications}
         onChange={changeSettings}
         onOpenSettings={openSystemSettings}
       />
@@ -74,6 +74,8 @@ export default function Settings(): ReactElement {
           <LinkRow icon="help-circle-outline" label="Getting readings in" onPress={openHelp} />
           <Divider />
           <LinkRow icon="mail-outline" label="Feedback" onPress={() => router.push('/feedback')} />
+          <Divider />
+          <LinkRow icon="lock-closed-outline" label="Privacy" onPress={openPrivacy} />
           <Divider />
           <LinkRow icon="document-text-outline" label="Disclaimer" onPress={() => router.push('/notice')} />
         </Card>

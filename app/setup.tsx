@@ -4,7 +4,7 @@ import { PillButton } from '@/components/common/buttons';
 import { Card } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
 import { Note, Txt } from '@/components/common/Txt';
-import { STORE_NAMES } from '@/components/health/wording';
+import { sensorCaveats, STORE_NAMES } from '@/components/health/wording';
 import { PreferencesFields } from '@/components/settings/PreferencesFields';
 import { Page } from '@/components/shell/Page';
 import { PageTitle } from '@/components/shell/PageTitle';
@@ -43,6 +43,7 @@ export default function Setup(): ReactElement {
             The app reads blood glucose from {STORE_NAMES[storeKind]}, and nothing else. It never writes
             there.
           </Txt>
+          <Note>{sensorCaveats(storeKind)}</Note>
           {form.hasErrors && (
             <Note bold colour="alertInk">
               Check the marked fields above first.

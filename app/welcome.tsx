@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { PillButton } from '@/components/common/buttons';
+import { PillButton, TextButton } from '@/components/common/buttons';
+import { Row } from '@/components/common/layout';
 import { TickRow } from '@/components/common/rows';
 import { Introduction } from '@/components/setup/Introduction';
 import { Notice } from '@/components/setup/Notice';
 import { CentredPage } from '@/components/shell/CentredPage';
+import { openPrivacy } from '@/components/shell/links';
 import { acceptNotice } from '@/lib/state/setupActions';
 
 export default function Welcome(): ReactElement {
@@ -15,6 +17,9 @@ export default function Welcome(): ReactElement {
         <TickRow label="I understand" value={understood} onChange={setUnderstood} />
       </Notice>
       <PillButton label="Continue" disabled={!understood} onPress={acceptNotice} />
+      <Row style={{ justifyContent: 'center' }}>
+        <TextButton label="Privacy" onPress={openPrivacy} />
+      </Row>
     </CentredPage>
   );
 }

@@ -2,6 +2,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import policy from '@/assets/privacyPolicy.json';
 import { runExpo } from '@/scripts/support/expo';
 
 let project;
@@ -47,6 +48,12 @@ describe('the iOS project', () => {
     expect(plist).toContain('<string>processing</string>');
   });
 
+  it('adopts scenes, and stays left to right', () => {
+    expect(file('Info.plist')).toMatch(/UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
+    expect(file('AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+    expect(file('Info.plist')).toMatch(/ExpoLocalization_supportsRTL<\/key>\s*<false/);
+  });
+
   it('keeps the database folder out of backups before React Native starts', () => {
     expect(file('AppDelegate.swift')).toMatch(
       /didFinishLaunchingWithOptions[^]*"SQLite"[^]*isExcludedFromBackup = true[^]*setResourceValues[^]*ReactNativeDelegate\(\)/,
@@ -57,11 +64,11 @@ describe('the iOS project', () => {
 describe('the Android project', () => {
   const manifest = (variant = 'main') => read(`android/app/src/${variant}/AndroidManifest.xml`);
 
-  it('asks to read glucose and to vibrate, and has the network only in development', () => {
+  it('asks to read glucose and to vibrate, and keeps the network permission that background tasks need', () => {
     expect(
       matches(manifest(), /<uses-permission android:name="android\.permission\.([^"]+)"\s*\/>/g),
     ).toEqual(['INTERNET', 'VIBRATE', 'health.READ_BLOOD_GLUCOSE', 'health.READ_HEALTH_DATA_IN_BACKGROUND']);
-    expect(manifest('release')).toContain('"android.permission.INTERNET" tools:node="remove"');
+    expect(() => manifest('release')).toThrow('ENOENT');
     expect(matches(manifest(), /name="[\w.]+\.(\w+)"[^>]*tools:node="remove"/g)).toEqual(
       expect.arrayContaining([
         'READ_EXTERNAL_STORAGE',
@@ -89,6 +96,29 @@ describe('the Android project', () => {
 
   it('meets Health Connect’s requirements', () => {
     expect(read('android/gradle.properties')).toContain('android.minSdkVersion=26');
-    expect(manifest()).toContain('ACTION_SHOW_PERMISSIONS_RATIONALE');
+  });
+
+  it('shows the privacy policy for both of Health Connect’s intents, outside the main activity', () => {
+    const activity = 'glucoseforecast.privacy.PrivacyActivity';
+    const handlersOf = (action) =>
+      manifest()
+        .split('<activity')
+        .filter((part) => part.includes(action));
+    expect(handlersOf('ACTION_SHOW_PERMISSIONS_RATIONALE')).toEqual([
+      expect.stringContaining(`name="${activity}"`),
+    ]);
+    expect(handlersOf('action.VIEW_PERMISSION_USAGE')).toEqual([
+      expect.stringContaining(`targetActivity="${activity}"`),
+    ]);
+    expect(read(`android/app/src/main/java/${activity.replaceAll('.', '/')}.java`)).toContain(
+      'open("privacy.txt")',
+    );
+    for (const { text } of policy) expect(read('android/app/src/main/assets/privacy.txt')).toContain(text);
+  });
+
+  it('stays left to right', () => {
+    expect(read('android/app/src/main/res/values/strings.xml')).toMatch(
+      /ExpoLocalization_supportsRTL"[^>]*>false</,
+    );
   });
 });

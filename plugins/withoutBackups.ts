@@ -1,28 +1,4 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import {
-  AndroidConfig,
-  withAndroidManifest,
-  withAppDelegate,
-  withDangerousMod,
-  withPlugins,
-  type ConfigPlugin,
-} from 'expo/config-plugins';
-
-const EXCLUSIONS = ['root', 'file', 'database', 'sharedpref', 'external']
-  .map((domain) => `    <exclude domain="${domain}" path="." />`)
-  .join('\n');
-
-const EXTRACTION_RULES = `<?xml version="1.0" encoding="utf-8"?>
-<data-extraction-rules>
-  <cloud-backup>
-${EXCLUSIONS}
-  </cloud-backup>
-  <device-transfer>
-${EXCLUSIONS}
-  </device-transfer>
-</data-extraction-rules>
-`;
+import { AndroidConfig, withAndroidManifest, withAppDelegate, type ConfigPlugin } from 'expo/config-plugins';
 
 const EXCLUDE_DATABASE_FOLDER = `
     // Keeps glucose data out of iCloud and computer backups.
@@ -50,24 +26,12 @@ const withoutIosBackups: ConfigPlugin = (config) =>
 
 /** From Android 12, `allowBackup: false` no longer stops a transfer to another phone. */
 const withExtractionRules: ConfigPlugin = (config) =>
-  withDangerousMod(config, [
-    'android',
-    (mod) => {
-      const folder = join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml');
-      mkdirSync(folder, { recursive: true });
-      writeFileSync(join(folder, 'no_backups.xml'), EXTRACTION_RULES);
-      return mod;
-    },
-  ]);
-
-const withExtractionRulesInManifest: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
     AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$['android:dataExtractionRules'] =
       '@xml/no_backups';
     return mod;
   });
 
-const withoutBackups: ConfigPlugin = (config) =>
-  withPlugins(config, [withoutIosBackups, withExtractionRules, withExtractionRulesInManifest]);
+const withoutBackups: ConfigPlugin = (config) => withExtractionRules(withoutIosBackups(config));
 
 export default withoutBackups;

@@ -8,12 +8,18 @@ import { Icon, type IconName } from './Icon';
 import { Column, FILL, Row } from './layout';
 import { Txt } from './Txt';
 
+export interface BannerAction {
+  label: string;
+  busy?: boolean;
+  onPress(): void;
+}
+
 interface BannerProps {
   tone: Tone;
   icon: IconName;
   title: string;
   text: string;
-  actions?: { label: string; busy?: boolean; onPress(): void }[];
+  actions?: BannerAction[];
 }
 
 export function Banner({ tone, icon, title, text, actions = [] }: BannerProps): ReactElement {

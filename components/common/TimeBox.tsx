@@ -5,6 +5,7 @@ import { TimeInput } from './TimeInput';
 export interface TimeInputProps extends LabelledProps {
   /** HH:mm */
   value: string;
+  /** Called with a finished choice only, never with the steps towards one. */
   onChange(hhmm: string): void;
 }
 

@@ -1,26 +1,19 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
-import { hhmmOf, timeAsDate, toMinutes } from '@/lib/format/times';
+import { hhmmOf, PICKER_ZONE, toPickerDate } from '@/lib/format/times';
 import { useFormats } from './formats';
-import { useInputStyles } from './Labelled';
-import { Tappable } from './Tappable';
 import type { TimeInputProps } from './TimeBox';
-import { Txt } from './Txt';
+import { TimeButton } from './TimeButton';
 
-export function TimeInput({ label, value, error, onChange }: TimeInputProps): ReactElement {
-  const styles = useInputStyles();
-  const formats = useFormats();
-  const shown = formats.time(toMinutes(value));
+export function TimeInput({ onChange, ...shown }: TimeInputProps): ReactElement {
+  const { hour24 } = useFormats();
   const open = (): void =>
     DateTimePickerAndroid.open({
       mode: 'time',
-      is24Hour: formats.hour24,
-      value: timeAsDate(toMinutes(value)),
+      is24Hour: hour24,
+      timeZoneName: PICKER_ZONE,
+      value: toPickerDate(shown.value),
       onValueChange: (_, time) => onChange(hhmmOf(time)),
     });
-  return (
-    <Tappable label={`${label}, ${shown}`} style={[styles.box, error ? styles.refused : null]} onPress={open}>
-      <Txt>{shown}</Txt>
-    </Tappable>
-  );
+  return <TimeButton {...shown} onPress={open} />;
 }

@@ -1,23 +1,39 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { hhmmOf, timeAsDate, toMinutes } from '@/lib/format/times';
-import { useLook } from '@/lib/ui/look';
-import { useInputStyles } from './Labelled';
+import { useState, type ReactElement } from 'react';
+import { hhmmOf, PICKER_ZONE, toPickerDate } from '@/lib/format/times';
+import { PillButton } from './buttons';
+import { Dialog } from './Dialog';
 import type { TimeInputProps } from './TimeBox';
+import { TimeButton } from './TimeButton';
 
-export function TimeInput({ label, value, error, onChange }: TimeInputProps): ReactElement {
-  const styles = useInputStyles();
+/** The picker reports every turn of a wheel, so the choice is held until Done. */
+export function TimeInput({ onChange, ...shown }: TimeInputProps): ReactElement {
+  const [draft, setDraft] = useState<string | null>(null);
+  const close = (): void => setDraft(null);
   return (
-    <View style={[styles.box, { alignItems: 'flex-start' }, error ? styles.refused : null]}>
-      <DateTimePicker
-        accessibilityLabel={label}
-        mode="time"
-        display="compact"
-        accentColor={useLook().palette.accent}
-        value={timeAsDate(toMinutes(value))}
-        onValueChange={(_, time) => onChange(hhmmOf(time))}
-      />
-    </View>
+    <>
+      <TimeButton {...shown} onPress={() => setDraft(shown.value)} />
+      {draft !== null && (
+        <Dialog title={shown.label} onClose={close}>
+          <DateTimePicker
+            testID="time-picker"
+            mode="time"
+            display="spinner"
+            timeZoneName={PICKER_ZONE}
+            style={{ alignSelf: 'center' }}
+            value={toPickerDate(draft)}
+            onValueChange={(_, time) => setDraft(hhmmOf(time))}
+          />
+          <PillButton
+            label="Done"
+            onPress={() => {
+              close();
+              onChange(draft);
+            }}
+          />
+          <PillButton kind="outlined" label="Cancel" onPress={close} />
+        </Dialog>
+      )}
+    </>
   );
 }

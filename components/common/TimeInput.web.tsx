@@ -1,11 +1,17 @@
-import type { CSSProperties, ReactElement } from 'react';
+import { useState, type CSSProperties, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLook } from '@/lib/ui/look';
 import { useInputStyles } from './Labelled';
 import type { TimeInputProps } from './TimeBox';
 
+/** The field reports each part as it is typed, so the choice is held until the user leaves it. */
 export function TimeInput({ label, value, error, onChange }: TimeInputProps): ReactElement {
   const styles = useInputStyles();
+  const [draft, setDraft] = useState<string | null>(null);
+  const finish = (): void => {
+    if (draft) onChange(draft);
+    setDraft(null);
+  };
   const style: CSSProperties = {
     ...(StyleSheet.flatten(styles.text) as CSSProperties),
     colorScheme: useLook().dark ? 'dark' : 'light',
@@ -20,9 +26,11 @@ export function TimeInput({ label, value, error, onChange }: TimeInputProps): Re
       <input
         type="time"
         aria-label={label}
-        value={value}
+        value={draft ?? value}
         style={style}
-        onChange={({ target }) => target.value && onChange(target.value)}
+        onChange={({ target }) => setDraft(target.value)}
+        onBlur={finish}
+        onKeyDown={({ key }) => key === 'Enter' && finish()}
       />
     </View>
   );

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { PillButton } from '@/components/common/buttons';
 import { Card } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
-import { Heading, Txt } from '@/components/common/Txt';
-import { ACCESS_STEPS, STORE_NAMES, WRITER_HELP, type StoreKind } from './wording';
+import { Topics } from '@/components/common/Topics';
+import { Txt } from '@/components/common/Txt';
+import { ACCESS_STEPS, STORE_NAMES, writerHelp, type StoreKind } from './wording';
 
 export function HealthHelp({
   kind,
@@ -19,12 +20,7 @@ export function HealthHelp({
         need to be on.
       </Txt>
       <Section title={`1. Into ${STORE_NAMES[kind]}`}>
-        {WRITER_HELP[kind].map(({ title, text }) => (
-          <Card key={title}>
-            <Heading>{title}</Heading>
-            <Txt>{text}</Txt>
-          </Card>
-        ))}
+        <Topics topics={writerHelp(kind)} />
       </Section>
       <Section title="2. Into this app">
         <Card>

@@ -1,32 +1,43 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Banner } from '@/components/common/Banner';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Banner, type BannerAction } from '@/components/common/Banner';
 import { PillButton } from '@/components/common/buttons';
 import { Message } from '@/components/common/Message';
 import { openHelp, openSources } from '@/components/shell/links';
-import { REMEDY_LABELS, wordingFor, type Problem, type StoreKind, type Wording } from './wording';
+import {
+  REMEDY_LABELS,
+  wordingFor,
+  type Problem,
+  type Remedy,
+  type StoreKind,
+  type Wording,
+} from './wording';
 
 export interface ProblemProps {
   kind: StoreKind;
   /** The underlying error, for the user to quote. */
   cause?: string;
-  busy?: boolean;
   onOpenSettings(): void;
-  onRetry(): void;
+  onRetry(): Promise<void>;
 }
 
-function actionsFor({ remedies }: Wording, { busy, onOpenSettings, onRetry }: ProblemProps) {
+function useActions(remedies: readonly Remedy[], { onOpenSettings, onRetry }: ProblemProps): BannerAction[] {
+  const [busy, setBusy] = useState(false);
+  const retry = (): void => {
+    setBusy(true);
+    void onRetry().finally(() => setBusy(false));
+  };
   const handlers = {
     openSettings: onOpenSettings,
     install: onOpenSettings,
     update: onOpenSettings,
-    retry: onRetry,
+    retry,
     help: openHelp,
     sources: openSources,
   };
   return remedies.map((remedy) => ({
     label: REMEDY_LABELS[remedy],
     busy: busy && remedy === 'retry',
-    onPress: () => handlers[remedy](),
+    onPress: handlers[remedy],
   }));
 }
 
@@ -38,20 +49,14 @@ export function ProblemBanner({
   problem,
   ...props
 }: ProblemProps & { problem: Problem | null }): ReactElement | null {
-  if (!problem) return null;
-  const wording = wordingFor(problem, props.kind);
+  const wording = problem && wordingFor(problem, props.kind);
+  const actions = useActions(wording?.remedies ?? [], props);
+  if (!wording) return null;
   const look =
     problem === 'delayed'
       ? ({ tone: 'accent', icon: 'time-outline' } as const)
       : ({ tone: 'warn', icon: 'alert-circle-outline' } as const);
-  return (
-    <Banner
-      {...look}
-      title={wording.title}
-      text={textOf(wording, props)}
-      actions={actionsFor(wording, props)}
-    />
-  );
+  return <Banner {...look} title={wording.title} text={textOf(wording, props)} actions={actions} />;
 }
 
 /** For a problem that leaves nothing else to show. */
@@ -62,7 +67,7 @@ export function ProblemMessage({
 }: ProblemProps & { wording: Wording; children?: ReactNode }): ReactElement {
   return (
     <Message icon="pulse" title={wording.title} text={textOf(wording, props)}>
-      {actionsFor(wording, props).map((action, index) => (
+      {useActions(wording.remedies, props).map((action, index) => (
         <PillButton key={action.label} kind={index === 0 ? 'filled' : 'outlined'} {...action} />
       ))}
       {children}

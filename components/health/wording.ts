@@ -1,3 +1,8 @@
+import type { Topic } from '@/components/common/Topics';
+import { DEXCOM_DELAY_HOURS } from '@/lib/glucose/readings/latest';
+
+const DEXCOM_DELAY = `Dexcom readings arrive ${DEXCOM_DELAY_HOURS} hours late`;
+
 export const STORE_NAMES = { appleHealth: 'Apple Health', healthConnect: 'Health Connect' };
 
 export type StoreKind = keyof typeof STORE_NAMES;
@@ -26,11 +31,12 @@ export type Problem = keyof ReturnType<typeof wordingsFor>;
 function wordingsFor(kind: StoreKind) {
   const store = STORE_NAMES[kind];
   const onIphone = kind === 'appleHealth';
+  const triesAgain = 'Readings may be missing. The app tries again every few minutes while it is open.';
   const noRecentData = 'No recent data from your CGM';
   return {
     denied: {
       title: onIphone ? 'Health access seems to be off' : 'Health access is off',
-      text: `${store} is not sharing glucose with this app, so no new readings arrive. What is stored stays here to read.`,
+      text: `No glucose is coming from ${store}, so no new readings arrive. What is stored stays here to read.`,
       remedies: ['openSettings', 'retry', 'help'],
     },
     missing: {
@@ -62,22 +68,22 @@ function wordingsFor(kind: StoreKind) {
     },
     timedOut: {
       title: `${store} did not answer`,
-      text: 'Nothing is lost. The next sync picks up from here.',
-      remedies: ['retry'],
+      text: triesAgain,
+      remedies: ['retry', 'help'],
     },
     failed: {
       title: `${store} could not be read`,
-      text: 'Nothing is lost. The next sync picks up from here.',
-      remedies: ['retry'],
+      text: triesAgain,
+      remedies: ['retry', 'help'],
     },
     tooLarge: {
       title: 'One week had too many samples',
-      text: `It was left out, and the rest were kept. Look in ${store} for an app that writes the same readings over and over, then use Re-sync in Settings.`,
+      text: `It could not be read. Look in ${store} for an app that writes the same readings over and over, then use Re-sync in Settings.`,
       remedies: ['help'],
     },
     full: {
       title: 'The phone’s storage is full',
-      text: 'New readings cannot be saved, but nothing stored is lost. Free some space, then try again.',
+      text: 'Nothing new can be saved, so your figures may be out of date. Free some space, then try again.',
       remedies: ['retry'],
     },
     unreadable: {
@@ -113,8 +119,8 @@ function wordingsFor(kind: StoreKind) {
       remedies: ['help'],
     },
     delayed: {
-      title: 'Dexcom readings arrive 3 hours late',
-      text: `That is how Dexcom shares with ${store}. Nothing is lost.`,
+      title: DEXCOM_DELAY,
+      text: `That is how Dexcom shares with ${store}. For your level now, use the Dexcom app.`,
       remedies: [],
     },
   } satisfies Record<string, Wording>;
@@ -126,37 +132,30 @@ export function wordingFor(problem: Problem, kind: StoreKind): Wording {
 
 export const ACCESS_STEPS: Record<StoreKind, string> = {
   appleHealth:
-    'In Settings, go to Privacy & Security, then Health, choose this app and turn on Blood Glucose.',
+    'Settings opens on this app’s own page. Go back to its main list, choose Privacy & Security, Health and this app, then turn on Blood Glucose.',
   healthConnect: 'In Health Connect, go to App permissions, choose this app and allow Blood glucose.',
 };
 
-export const WRITER_HELP: Record<StoreKind, { title: string; text: string }[]> = {
-  appleHealth: [
-    {
-      title: 'Dexcom',
-      text: 'In the Dexcom app, open Connections and turn on Apple Health. Readings arrive 3 hours late.',
-    },
-    {
-      title: 'FreeStyle Libre',
-      text: 'Abbott’s apps do not appear to write to Apple Health. People use a bridge app such as xDrip4iOS, with its Apple Health option on.',
-    },
-    {
-      title: 'Loop and other apps',
-      text: 'Any app that writes blood glucose to Apple Health works. A reading written twice counts once.',
-    },
-  ],
-  healthConnect: [
-    {
-      title: 'Dexcom',
-      text: 'In the Dexcom app, open Connections and turn on Health Connect. Readings can arrive 3 hours late.',
-    },
+const BRIDGES: Record<StoreKind, string> = {
+  appleHealth: 'xDrip4iOS',
+  healthConnect: 'Juggluco, xDrip+ or GlucoDataHandler',
+};
+
+export function sensorCaveats(kind: StoreKind): string {
+  return `${DEXCOM_DELAY}. FreeStyle Libre needs a bridge app, such as ${BRIDGES[kind]}.`;
+}
+
+export function writerHelp(kind: StoreKind): Topic[] {
+  const store = STORE_NAMES[kind];
+  return [
+    { title: 'Dexcom', text: `In the Dexcom app, open Connections and turn on ${store}. ${DEXCOM_DELAY}.` },
     {
       title: 'FreeStyle Libre',
-      text: 'Abbott’s apps do not appear to write to Health Connect. People use a bridge app such as Juggluco, xDrip+ or GlucoDataHandler, with its Health Connect option on.',
+      text: `Abbott’s apps do not appear to write to ${store}. People use a bridge app such as ${BRIDGES[kind]}, with its ${store} option on.`,
     },
     {
       title: 'Other apps',
-      text: 'Any app that writes blood glucose to Health Connect works. A reading written twice counts once.',
+      text: `Any app that writes blood glucose to ${store} works. A reading written twice counts once.`,
     },
-  ],
-};
+  ];
+}

@@ -14,14 +14,14 @@ interface Settings {
 
 interface NotificationFieldsProps {
   settings: Settings;
-  allowed: boolean;
+  status: 'working' | 'refused' | 'failed';
   onChange(change: Partial<Settings>): void;
   onOpenSettings(): void;
 }
 
 export function NotificationFields({
   settings,
-  allowed,
+  status,
   onChange,
   onOpenSettings,
 }: NotificationFieldsProps): ReactElement {
@@ -47,11 +47,15 @@ export function NotificationFields({
           onChange={(notifyInsights) => onChange({ notifyInsights })}
         />
       </Card>
-      {!allowed && (settings.notifyReport || settings.notifyInsights) && (
+      {status !== 'working' && (settings.notifyReport || settings.notifyInsights) && (
         <Banner
           tone="warn"
           icon="notifications-off-outline"
-          title="Notifications are off for this app"
+          title={
+            status === 'refused'
+              ? 'Notifications are off for this app'
+              : 'Notifications could not be scheduled'
+          }
           text="Your report and insights still appear when you open it."
           actions={[{ label: 'Open Settings', onPress: onOpenSettings }]}
         />

@@ -4,11 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TextButton } from '@/components/common/buttons';
 import { FILL, Row } from '@/components/common/layout';
 import { Txt } from '@/components/common/Txt';
+import { REMEDY_LABELS } from '@/components/health/wording';
 import { stylesFor } from '@/lib/ui/look';
 import { CONTROL_HEIGHT, CORNER, GAP } from '@/lib/ui/tokens';
+import { openHelp } from './links';
 
 interface ToastProps {
-  toast: { text: string; undo?(): void };
+  toast: { text: string; undo?(): void; offersHelp?: boolean };
   /** Must keep its identity, or the toast would never time out. */
   onDone(): void;
 }
@@ -23,7 +25,7 @@ const useStyles = stylesFor(({ palette }) => ({
     right: GAP.large,
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: GAP.large,
-    paddingVertical: GAP.tight,
+    paddingVertical: GAP.small,
     borderRadius: CORNER.field,
     backgroundColor: palette.toast,
   },
@@ -35,10 +37,16 @@ export function Toast({ toast, onDone }: ToastProps): ReactElement {
     const timer = setTimeout(onDone, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast, onDone]);
-  const undo = (): void => {
-    onDone();
-    toast.undo?.();
-  };
+  const button = (label: string, act: () => void): ReactElement => (
+    <TextButton
+      label={label}
+      colour="toastAction"
+      onPress={() => {
+        onDone();
+        act();
+      }}
+    />
+  );
   return (
     <Row
       role="status"
@@ -48,7 +56,8 @@ export function Toast({ toast, onDone }: ToastProps): ReactElement {
       <Txt colour="onToast" style={FILL}>
         {toast.text}
       </Txt>
-      {toast.undo && <TextButton label="Undo" colour="toastAction" onPress={undo} />}
+      {toast.undo && button('Undo', toast.undo)}
+      {toast.offersHelp && button(REMEDY_LABELS.help, openHelp)}
     </Row>
   );
 }

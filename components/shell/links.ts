@@ -21,3 +21,7 @@ export function openHelp(): void {
 export function openSources(): void {
   router.push('/sources');
 }
+
+export function openPrivacy(): void {
+  router.push('/privacy');
+}

@@ -1,4 +1,4 @@
-import type { NotificationScheduler, NotificationText, NotificationTime } from './types';
+import type { NotificationScheduler, NotificationText, NotificationTime, NotificationTopic } from './types';
 
 /** Records what would be scheduled, for tests, scripts and the browser preview. */
 export class MemoryScheduler implements NotificationScheduler {
@@ -11,7 +11,12 @@ export class MemoryScheduler implements NotificationScheduler {
   }
 
   async schedule(time: NotificationTime, text: NotificationText): Promise<void> {
-    this.scheduled = [...this.scheduled.filter((other) => other.text.topic !== text.topic), { time, text }];
+    await this.cancel(text.topic);
+    this.scheduled.push({ time, text });
+  }
+
+  async cancel(topic: NotificationTopic): Promise<void> {
+    this.scheduled = this.scheduled.filter(({ text }) => text.topic !== topic);
   }
 
   async cancelAll(): Promise<void> {

@@ -39,6 +39,8 @@ export const scheduler: NotificationScheduler = {
     });
   },
 
+  cancel: (topic) => Notifications.cancelScheduledNotificationAsync(topic),
+
   async cancelAll() {
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();

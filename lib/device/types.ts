@@ -1,6 +1,8 @@
 export interface Clock {
   /** Epoch milliseconds. */
   now(): number;
+  /** Local dates and offsets are those of a zone that the phone has left. */
+  isInOldZone(): boolean;
 }
 
 /** Which screen a tap opens. Scheduling a topic again replaces its earlier notification. */
@@ -20,5 +22,6 @@ export interface NotificationScheduler {
   /** Whether notifications are allowed. With `ask`, the system may put the question to the user. */
   permission(options?: { ask: boolean }): Promise<boolean>;
   schedule(time: NotificationTime, text: NotificationText): Promise<void>;
+  cancel(topic: NotificationTopic): Promise<void>;
   cancelAll(): Promise<void>;
 }

@@ -66,6 +66,10 @@ describe('numbers', () => {
     );
   });
 
+  it('reads Arabic and Persian digits', () => {
+    expect(['١٨٠', '۱۸۰', '٣٫٩', '\u200f۳،۹'].map(parseDecimal)).toEqual([180, 180, 3.9, 3.9]);
+  });
+
   it.each(['', ' ', 'abc', '1e2', '0x50', '-70', '1,2,3', '7o'])('reads no number in "%s"', (text) => {
     expect(parseDecimal(text)).toBeNull();
   });

@@ -26,8 +26,12 @@ export function plural(count: number, noun: string): string {
   return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-/** Reads a number as typed: decimal comma or point, stray spaces, full-width digits. */
+/** Reads a number as typed: decimal comma or point, stray spaces, and full-width, Arabic or Persian digits. */
 export function parseDecimal(text: string): number | null {
-  const clean = text.normalize('NFKC').replace(/\s/g, '').replace(',', '.');
+  const clean = text
+    .normalize('NFKC')
+    .replace(/[\s\u200e\u200f\u061c]/g, '')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[,\u066b\u060c]/, '.');
   return /^(\d+\.?\d*|\.\d+)$/.test(clean) ? Number(clean) : null;
 }

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { plural } from './numbers';
 
 export const DAY_MINUTES = 1440;
@@ -7,23 +6,27 @@ export function toMinutes(hhmm: string): number {
   return Number(hhmm.slice(0, 2)) * 60 + Number(hhmm.slice(3));
 }
 
-/** A time of day as a Date, for date-fns and the time picker. No zone changed its clock on this day. */
-export function timeAsDate(minutes: number): Date {
-  return new Date(2001, 0, 15, 0, minutes % DAY_MINUTES);
+/** Time pickers work in this zone, the only one on whose past offsets Hermes and the system always agree. */
+export const PICKER_ZONE = 'UTC';
+
+export function toPickerDate(hhmm: string): Date {
+  return new Date(`2020-01-01T${hhmm}:00Z`);
 }
 
-export function hhmmOf(time: Date): string {
-  return format(time, 'HH:mm');
+export function hhmmOf(pickerDate: Date): string {
+  return pickerDate.toISOString().slice(11, 16);
 }
 
 export function toHhmm(minutes: number): string {
-  return hhmmOf(timeAsDate(minutes));
+  return hhmmOf(new Date(minutes * 60_000));
 }
 
 /** `minutes` may run past midnight. On a 12-hour clock, whole hours read "7 am". */
 export function formatTime(minutes: number, hour24: boolean): string {
-  if (hour24) return toHhmm(minutes);
-  return format(timeAsDate(minutes), minutes % 60 === 0 ? 'h\u00a0aaa' : 'h:mm\u00a0aaa');
+  const hhmm = toHhmm(minutes);
+  if (hour24) return hhmm;
+  const hour = Number(hhmm.slice(0, 2));
+  return `${hour % 12 || 12}${hhmm.slice(2).replace(':00', '')}\u00a0${hour < 12 ? 'am' : 'pm'}`;
 }
 
 export function formatTimeSpan(from: number, to: number, hour24: boolean): string {

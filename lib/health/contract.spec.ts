@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { healthConnectStandIn } from '@/tests/standIns/healthConnect';
 import { healthKitStandIn } from '@/tests/standIns/healthKit';
 import { at, DAY, feed, HOUR, sampleAt, TODAY } from '@/tests/support/fixtures';
@@ -143,7 +143,20 @@ describe('HealthKit alone', () => {
     const [sample] = await readWeek(
       iphone([sampleAt(NOW, 120, { zone: 'Nowhere/Land' })], { asked: true }).source,
     );
-    expect(sample).toMatchObject({ valueMgdl: 120, offsetMinutes: NaN });
+    expect(sample).toMatchObject({ valueMgdl: 120, offsetMinutes: undefined });
+  });
+
+  it.each([
+    ['Asia/Kolkata', 330],
+    ['US/Eastern', -240],
+  ])('reads %s, which Hermes’s Intl refuses', async (zone, offsetMinutes) => {
+    const intl = vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function () {
+      throw new RangeError('Incorrect timeZone information provided');
+    });
+    onTestFinished(() => intl.mockRestore());
+    expect(await readWeek(iphone([sampleAt(NOW, 120, { zone })], { asked: true }).source)).toMatchObject([
+      { offsetMinutes, sourceName: 'Display name' },
+    ]);
   });
 });
 

@@ -1,5 +1,5 @@
-import { tzOffset } from '@date-fns/tz/tzOffset';
 import type * as HealthKit from '@kingstinct/react-native-healthkit';
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 import type { GlucoseSample } from '@/lib/glucose/readings/samples';
 import { HealthError, MAX_SAMPLES_PER_READ, type HealthSource, type Permission } from './types';
 
@@ -21,7 +21,8 @@ const READ_GLUCOSE = { toRead: [GLUCOSE_TYPE] } as const;
 const NOT_YET_ASKED = 1;
 
 function toSample({ uuid, startDate, quantity, sourceRevision, metadata }: HealthKitSample): GlucoseSample {
-  const zone = metadata?.HKTimeZone;
+  // From bundled zone data: Hermes's Intl refuses names that iOS gives, such as Asia/Kolkata and US/Eastern.
+  const zone = moment.tz.zone(String(metadata?.HKTimeZone));
   return {
     id: uuid,
     timestamp: startDate.toJSON(),
@@ -29,7 +30,7 @@ function toSample({ uuid, startDate, quantity, sourceRevision, metadata }: Healt
     source: sourceRevision.source.bundleIdentifier,
     sourceName: sourceRevision.source.name,
     manual: Boolean(metadata?.HKWasUserEntered),
-    offsetMinutes: zone ? tzOffset(zone, startDate) : undefined,
+    offsetMinutes: zone ? -zone.utcOffset(startDate.getTime()) : undefined,
   };
 }
 

@@ -7,11 +7,10 @@ function faultOf(error: unknown): Fault {
   return { kind: error instanceof StorageError ? error.failure : 'program', cause: String(root) };
 }
 
-/** Runs work that touches storage. A failure is put on screen, and the result says whether it worked. */
+/** Runs work that touches storage, and puts a failure on screen. False if it failed, or itself said false. */
 export async function attempt(work: () => Promise<unknown>): Promise<boolean> {
   try {
-    await work();
-    return true;
+    return (await work()) !== false;
   } catch (error) {
     setState({ fault: faultOf(error) });
     return false;
@@ -33,6 +32,11 @@ export function explainFailure(what: string): void {
 /** As `attempt`, for something the user has just done. */
 export async function attemptSave(work: () => Promise<unknown>): Promise<boolean> {
   const saved = await attempt(work);
-  if (!saved) explainFailure('That was not saved');
+  if (!saved && getState().fault) explainFailure('That was not saved');
   return saved;
+}
+
+export function noteNotificationFailure(): void {
+  if (getState().notifications !== 'failed') showToast({ text: 'Notifications could not be updated.' });
+  setState({ notifications: 'failed' });
 }

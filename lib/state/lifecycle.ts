@@ -1,13 +1,14 @@
 import { AppState } from 'react-native';
-import { phoneClock, uses24HourClock } from '@/lib/device/clock';
+import { phoneClock, restartRuntime, uses24HourClock } from '@/lib/device/clock';
 import { MINUTE_MS, phoneDateAt, wallTimeAt } from '@/lib/glucose/calendar';
+import { isReportDue } from '@/lib/glucose/forecast/report';
 import { healthStore } from '@/lib/health/store';
 import { appStorage } from '@/lib/storage/appStorage';
 import { startBackgroundRefresh } from './backgroundTask';
 import { attempt } from './faults';
 import { showStored, sync } from './services';
 import { planNotifications } from './settingsActions';
-import { runFirstImport } from './setupActions';
+import { isImporting, runFirstImport } from './setupActions';
 import { getState, initialState, setState } from './store';
 import { recompute, refresh } from './syncActions';
 import { currentSettings } from './useSettings';
@@ -15,33 +16,41 @@ import { currentSettings } from './useSettings';
 const TICK_MS = 5000;
 const SYNC_EVERY_MS = 5 * MINUTE_MS;
 
-let lastRefreshAt = 0;
+let lastSyncAskedAt = 0;
 
-function refreshNow(): Promise<unknown> {
-  lastRefreshAt = phoneClock.now();
-  return refresh();
+async function syncNow(): Promise<void> {
+  lastSyncAskedAt = phoneClock.now();
+  if (isImporting()) await runFirstImport();
+  else if (currentSettings().setupStage === 'done') await refresh();
 }
 
 /** On opening the app, and on coming back to it. */
 async function resume(): Promise<void> {
-  const { setupStage } = currentSettings();
-  if (setupStage === 'import' || setupStage === 'access') await runFirstImport();
-  if (setupStage !== 'done') return;
-  await Promise.all([refreshNow(), planNotifications({ ask: false }), startBackgroundRefresh()]);
+  keepTime();
+  const isSetUp = currentSettings().setupStage === 'done';
+  await Promise.all([
+    syncNow(),
+    isSetUp && planNotifications({ ask: false }),
+    isSetUp && startBackgroundRefresh(),
+  ]);
 }
 
-/** Keeps ages ticking, and turns the date without waiting for the health store. */
+/** Keeps ages ticking, and turns the date or writes the report without waiting for the health store. */
 function keepTime(): void {
+  if (phoneClock.isInOldZone()) return void attempt(() => restartRuntime('The time zone changed'));
   const now = phoneClock.now();
   const { snapshot, now: shown } = getState();
   if (wallTimeAt(now) === wallTimeAt(shown)) return;
+  // On another date, or with the clock set back, the time moves only with the snapshot made for it.
+  if (snapshot && (snapshot.today !== phoneDateAt(now) || now < snapshot.takenAt)) return void recompute();
   setState({ now, hour24: uses24HourClock() });
-  if (snapshot && snapshot.today !== phoneDateAt(now)) void recompute();
+  const [wasDue, isDue] = [shown, now].map((at) => isReportDue(wallTimeAt(at), currentSettings().reportTime));
+  if (isDue && !wasDue) void recompute();
 }
 
 export async function launch(): Promise<void> {
   setState(initialState());
-  lastRefreshAt = phoneClock.now();
+  lastSyncAskedAt = phoneClock.now();
   await attempt(async () => {
     if (healthStore.replacesStoredData) await sync.eraseAll();
     if ((await appStorage.settings.load()).setupStage !== 'done') return setState({ loaded: true });
@@ -55,17 +64,16 @@ export async function launch(): Promise<void> {
 
 /** Starts the app, and returns the way to stop it. */
 export function runApp(): () => void {
-  void launch();
+  // A background task may have started this runtime long ago.
+  if (phoneClock.isInOldZone()) keepTime();
+  else void launch();
   const timer = setInterval(() => {
     if (AppState.currentState === 'background') return;
     keepTime();
-    const isDue = Math.abs(phoneClock.now() - lastRefreshAt) >= SYNC_EVERY_MS;
-    if (isDue && currentSettings().setupStage === 'done') void refreshNow();
+    if (Math.abs(phoneClock.now() - lastSyncAskedAt) >= SYNC_EVERY_MS) void syncNow();
   }, TICK_MS);
   const subscription = AppState.addEventListener('change', (status) => {
-    if (status !== 'active' || !getState().loaded) return;
-    keepTime();
-    void resume();
+    if (status === 'active' && getState().loaded) void resume();
   });
   return () => {
     clearInterval(timer);

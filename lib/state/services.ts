@@ -6,6 +6,7 @@ import { appStorage } from '@/lib/storage/appStorage';
 import type { Records } from '@/lib/storage/records';
 import { loadSnapshot } from '@/lib/storage/snapshot';
 import { createSync, type Sync } from '@/lib/sync/createSync';
+import { noteNotificationFailure } from './faults';
 import { setState } from './store';
 import { currentSettings } from './useSettings';
 
@@ -18,6 +19,7 @@ export const sync: Sync = createSync(
   { health: healthStore.source, storage: appStorage, scheduler, clock: phoneClock, newId: randomUUID },
   {
     onProgress: (progress) => setState({ progress }),
+    onNotificationFailed: noteNotificationFailure,
     onFigures: (now) => appStorage.read((records) => showStored(records, now)),
   },
 );

@@ -2,7 +2,7 @@ import { scheduler } from '@/lib/device/notifications';
 import { appStorage } from '@/lib/storage/appStorage';
 import type { Settings } from '@/lib/storage/settings';
 import { stopBackgroundRefresh } from './backgroundTask';
-import { attempt, attemptSave, explainFailure } from './faults';
+import { attempt, attemptSave, explainFailure, noteNotificationFailure } from './faults';
 import { sync } from './services';
 import { initialState, setState, showToast } from './store';
 import { recompute } from './syncActions';
@@ -11,8 +11,13 @@ import { currentSettings } from './useSettings';
 type ViewSettings = Pick<Settings, 'unit' | 'largerText' | 'heatmapDays' | 'questionsShownOn'>;
 
 export async function planNotifications({ ask }: { ask: boolean }): Promise<void> {
-  setState({ notificationsAllowed: await scheduler.permission({ ask }).catch(() => false) });
-  await attempt(sync.planNotifications);
+  try {
+    const allowed = await scheduler.permission({ ask });
+    await sync.planNotifications();
+    setState({ notifications: allowed ? 'working' : 'refused' });
+  } catch {
+    noteNotificationFailure();
+  }
 }
 
 /** For settings on which nothing stored or scheduled depends. */
@@ -41,5 +46,5 @@ export function preferSource(source: { id: string; name: string } | null): void 
 export async function deleteAllData(): Promise<void> {
   if (!(await attempt(sync.eraseAll))) return explainFailure('Not everything could be deleted');
   setState({ ...initialState(), loaded: true });
-  await stopBackgroundRefresh();
+  await Promise.all([stopBackgroundRefresh(), planNotifications({ ask: false })]);
 }

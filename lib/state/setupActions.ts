@@ -1,10 +1,9 @@
 import { phoneClock } from '@/lib/device/clock';
-import { healthStore } from '@/lib/health/store';
 import type { HealthFailure } from '@/lib/health/types';
 import { startBackgroundRefresh } from './backgroundTask';
 import { changeSettings, planNotifications } from './settingsActions';
-import { getState, setState } from './store';
-import { refresh } from './syncActions';
+import { getState } from './store';
+import { refresh, tellOutcome, withAccessRequest } from './syncActions';
 import { currentSettings } from './useSettings';
 
 const NEEDS_ACCESS: readonly unknown[] = ['denied', 'missing', 'outdated'] satisfies HealthFailure[];
@@ -17,21 +16,29 @@ export function acceptNotice(): Promise<boolean> {
 }
 
 /** A failed import that stored readings opens the app on them, and later syncs bring the rest. */
-export async function runFirstImport(): Promise<void> {
+export async function runFirstImport({ asked = false } = {}): Promise<void> {
   const result = await refresh();
-  const canOpen = result?.failure === null || Boolean(getState().snapshot?.lately.newest);
-  // All data was deleted meanwhile.
-  if (currentSettings().setupStage === 'welcome') return;
-  if (!canOpen && NEEDS_ACCESS.includes(result?.failure)) await changeSettings({ setupStage: 'access' });
-  if (canOpen && (await changeSettings({ setupStage: 'done' }))) {
+  if (!isImporting()) return;
+  if (result?.failure !== null && !getState().snapshot?.lately.newest) {
+    if (NEEDS_ACCESS.includes(result?.failure)) await changeSettings({ setupStage: 'access' });
+    if (asked) tellOutcome(result);
+  } else if (await changeSettings({ setupStage: 'done' })) {
     await startBackgroundRefresh();
     await planNotifications({ ask: true });
   }
 }
 
-export async function connectHealthStore(): Promise<void> {
-  // Whatever stops the request stops the import too, which reports it.
-  await healthStore.source.requestPermission().catch(() => {});
-  setState({ healthFailure: null });
-  if (await changeSettings({ setupStage: 'import', askingAgain: false })) await runFirstImport();
+export function isImporting(): boolean {
+  const { setupStage } = currentSettings();
+  return setupStage === 'import' || setupStage === 'access';
+}
+
+/** From Setup, and from Try again on the screens that follow it. */
+export function connectHealthStore(): Promise<void> {
+  const asked = isImporting();
+  return withAccessRequest(async () => {
+    if (currentSettings().setupStage === 'preferences')
+      await changeSettings({ setupStage: 'import', askingAgain: false });
+    await runFirstImport({ asked });
+  });
 }

@@ -8,6 +8,7 @@ import type { ImportProgress } from '@/lib/sync/types';
 export interface ToastMessage {
   text: string;
   undo?(): void;
+  offersHelp?: boolean;
 }
 
 /** A failure of storage, or an error in the app's own code. */
@@ -20,14 +21,14 @@ export interface AppState {
   /** False until the settings and, after setup, the snapshot have been read. */
   loaded: boolean;
   snapshot: Snapshot | null;
-  /** Moves on with each minute and each sync. */
+  /** Moves on with each minute, but leaves the snapshot's date only together with the snapshot. */
   now: number;
   hour24: boolean;
   syncing: boolean;
   progress: ImportProgress | null;
   healthFailure: HealthFailure | null;
   fault: Fault | null;
-  notificationsAllowed: boolean;
+  notifications: 'working' | 'refused' | 'failed';
   toast: ToastMessage | null;
 }
 
@@ -41,7 +42,7 @@ export function initialState(): AppState {
     progress: null,
     healthFailure: null,
     fault: null,
-    notificationsAllowed: true,
+    notifications: 'working',
     toast: null,
   };
 }

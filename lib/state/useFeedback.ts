@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { appInfo } from '@/lib/device/appInfo';
 import { copyText } from '@/lib/device/clipboard';
-import { composeMail, type MailResult } from '@/lib/device/mail';
+import { composeMail, openMailLink, type MailResult } from '@/lib/device/mail';
 import { feedbackBody, feedbackErrors, type FeedbackText } from '@/lib/format/feedback';
 import { showToast } from './store';
 
@@ -11,8 +11,16 @@ export interface FeedbackForm {
   result: MailResult | null;
   supportAddress: string;
   onChange(change: Partial<FeedbackText>): void;
-  onSend(): Promise<void>;
-  onCopyAddress(): Promise<void>;
+  sending: boolean;
+  onSend(): void;
+  onUseOtherApp(): void;
+  onCopyAddress(): void;
+  onCopyMessage(): void;
+}
+
+async function copy(name: string, text: string): Promise<void> {
+  const copied = await copyText(text).catch(() => false);
+  showToast({ text: copied ? `${name} copied.` : `${name} could not be copied.` });
 }
 
 export function useFeedback(): FeedbackForm {
@@ -20,25 +28,31 @@ export function useFeedback(): FeedbackForm {
   const [checked, setChecked] = useState(false);
   const [result, setResult] = useState<MailResult | null>(null);
   const { name, version, supportAddress } = appInfo();
+  const [sending, setSending] = useState(false);
   const errors = feedbackErrors(text);
+
+  async function sendBy(send: typeof composeMail): Promise<void> {
+    setChecked(true);
+    if (Object.keys(errors).length > 0) return;
+    setSending(true);
+    const mail = { to: supportAddress, subject: `${name} ${version}: feedback`, body: feedbackBody(text) };
+    setResult(await send(mail).catch((): MailResult => 'failed'));
+    setSending(false);
+  }
+
   return {
+    sending,
     text,
     errors: checked ? errors : {},
     result,
     supportAddress,
     onChange(change) {
       setText({ ...text, ...change });
-      if (result === 'handedOver') setResult(null);
+      if (result === 'queued' || result === 'draftSaved') setResult(null);
     },
-    async onSend() {
-      setChecked(true);
-      if (Object.keys(errors).length > 0) return;
-      const mail = { to: supportAddress, subject: `${name} ${version}: feedback`, body: feedbackBody(text) };
-      setResult(await composeMail(mail).catch((): MailResult => 'noMailAccount'));
-    },
-    async onCopyAddress() {
-      const copied = await copyText(supportAddress).catch(() => false);
-      showToast({ text: copied ? 'Address copied.' : 'The address could not be copied.' });
-    },
+    onSend: () => sendBy(composeMail),
+    onUseOtherApp: () => sendBy(openMailLink),
+    onCopyAddress: () => copy('Address', supportAddress),
+    onCopyMessage: () => copy('Message', feedbackBody(text)),
   };
 }

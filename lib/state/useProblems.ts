@@ -10,7 +10,6 @@ export type FeedProblem = 'empty' | 'noneCount' | 'stopped' | 'delayed';
 export interface SyncProblem {
   problem: HealthFailure | Fault['kind'] | null;
   cause?: string;
-  busy: boolean;
 }
 
 export const storeKind: HealthStoreKind = healthStore.kind;
@@ -24,19 +23,21 @@ export function useSyncProblem(): SyncProblem & typeof remedies {
   const failure = useAppState(
     ({ healthFailure, snapshot }) => healthFailure ?? (snapshot?.progress.accessLost ? 'denied' : null),
   );
-  const busy = useAppState((state) => state.syncing && Boolean(fault ?? failure));
-  return { ...remedies, problem: fault?.kind ?? failure, cause: fault?.cause, busy };
+  return { ...remedies, problem: fault?.kind ?? failure, cause: fault?.cause };
 }
 
-function feedProblem({ snapshot, syncing, now }: AppState): FeedProblem | null {
+function feedProblem({ snapshot, syncing, now, healthFailure, fault }: AppState): FeedProblem | null {
   // With access off, that is why there is no recent data.
   if (!snapshot || snapshot.progress.accessLost) return null;
   // After a while away, the cached newest reading is old only until the sync lands.
   if (syncing && now - (snapshot.progress.lastSyncAt ?? 0) > 15 * MINUTE_MS) return null;
   const { newest } = snapshot.lately;
-  if (!newest) return snapshot.sourceNames.size > 0 ? 'noneCount' : 'empty';
   const freshness = freshnessOf(newest, now);
-  return freshness === 'stopped' || freshness === 'delayed' ? freshness : null;
+  if (newest && freshness === 'stopped') return 'stopped';
+  // The rest speak of what the health store holds, which a failed sync does not know.
+  if (healthFailure || fault) return null;
+  if (!newest) return snapshot.sourceNames.size > 0 ? 'noneCount' : 'empty';
+  return freshness === 'delayed' ? 'delayed' : null;
 }
 
 export function useFeedProblem(): FeedProblem | null {

@@ -30,8 +30,8 @@ function changesBetween(before: Settings, after: Settings): Change[] {
     fields.some((field) => before[field] !== after[field]);
   const changes: Change[] = [];
   if (differ('lowMgdl', 'highMgdl', 'wakeWeekday', 'wakeWeekend')) changes.push({ of: 'rules' });
-  // Nobody knows what settings were in force before the damage.
-  if (differ('preferredSource', 'askingAgain')) changes.push({ of: 'everything' });
+  // Setup may follow damaged or lost settings, and then nobody knows what the stored figures went by.
+  if (differ('preferredSource', 'askingAgain', 'disclaimerAcceptedAt')) changes.push({ of: 'everything' });
   return changes;
 }
 

@@ -13,6 +13,7 @@ export interface AnalysisOptions {
   signal: AbortSignal;
   /** The figures that the tabs show are stored for this instant. Older dates may still be under way. */
   onFigures(now: number): Promise<void>;
+  onNotificationFailed(): void;
 }
 
 async function markClock({ progress, stale }: Records, now: number): Promise<void> {
@@ -27,7 +28,7 @@ async function markClock({ progress, stale }: Records, now: number): Promise<voi
 /** Works out whatever is stale, newest dates first. */
 export async function analyse(
   parts: SyncParts,
-  { synced, signal, onFigures }: AnalysisOptions,
+  { synced, signal, onFigures, onNotificationFailed }: AnalysisOptions,
 ): Promise<void> {
   const { storage, scheduler, clock, newId } = parts;
   const settings = storage.settings.current;
@@ -38,7 +39,9 @@ export async function analyse(
   async function updateWords(): Promise<void> {
     await storage
       .write((records) => updateInsights(records, settings(), { now, synced, newId }))
-      .then((hasNews) => (hasNews ? announceInsight(scheduler, settings(), now).catch(() => {}) : undefined))
+      .then((hasNews) =>
+        hasNews ? announceInsight(scheduler, settings(), now).catch(onNotificationFailed) : undefined,
+      )
       .catch((error) => errors.push(error));
     await storage
       .write((records) => updateReport(records, settings(), now))

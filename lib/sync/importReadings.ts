@@ -69,6 +69,7 @@ export async function importReadings(
   if (permission.failure) return finish(permission.failure);
   if (permission.value === 'denied') return finish('denied', { accessLost: true });
 
+  onProgress({ share: 0, samples: 0 });
   let unread = spansToRead({ ...before, now, deep });
   const start = unread[0].first;
   const queue = unread.flatMap(piecesOf);

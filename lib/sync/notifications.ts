@@ -16,12 +16,12 @@ const INSIGHT: NotificationText = {
   body: 'A new pattern has shown up in your days.',
 };
 
-/** Starts afresh, since the report time, a toggle or the time zone may have changed. */
+/** Schedules the report afresh, since its time or the zone may have changed. A waiting insight is left alone. */
 export async function planNotifications(scheduler: NotificationScheduler, settings: Settings): Promise<void> {
-  await scheduler.cancelAll();
+  if (!settings.notifyInsights) await scheduler.cancel('insight');
   if (settings.setupStage === 'done' && settings.notifyReport && (await scheduler.permission())) {
     await scheduler.schedule({ dailyAt: toMinutes(settings.reportTime) }, REPORT);
-  }
+  } else await scheduler.cancel('report');
 }
 
 /** Insights mostly change at midnight, so one found overnight waits for wake time. */

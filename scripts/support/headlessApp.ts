@@ -22,7 +22,7 @@ export async function headlessApp(
   storage: Storage = createStorage(nodeSqlFile(), memoryKeyValues()),
 ): Promise<HeadlessApp> {
   let now = 0;
-  const clock = { now: () => now };
+  const clock = { now: () => now, isInOldZone: () => false };
   const health = new FakeHealthSource(samples, clock.now);
   const scheduler = new MemoryScheduler();
   const sync = createSync({ health, storage, scheduler, clock, newId: randomUUID });

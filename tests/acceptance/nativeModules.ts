@@ -9,10 +9,16 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: ({ onValueChange }) => (mockPhone.answerTimePicker = onValueChange) },
+  DateTimePickerAndroid: { open: (props) => (mockPhone.timePicker = props) },
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: true }] }));
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ uses24hourClock: true, timeZone: mockPhone.zone }],
+}));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  reloadAppAsync: async () => void mockPhone.restarts++,
+}));
 jest.mock('@/lib/ui/fonts', () => ({ useFontsReady: () => true }));
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 jest.mock('@/lib/device/appInfo', () => {
@@ -62,7 +68,11 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: async () => null,
   getPermissionsAsync: async () => ({ granted: mockPhone.notificationsAllowed }),
   requestPermissionsAsync: async () => ({ granted: mockPhone.notificationsAllowed }),
-  scheduleNotificationAsync: async (request) => mockPhone.notifications.set(request.identifier, request),
+  scheduleNotificationAsync: async (request) => {
+    if (mockPhone.schedulingFails) throw new Error('Failed to schedule the notification');
+    mockPhone.notifications.set(request.identifier, request);
+  },
+  cancelScheduledNotificationAsync: async (identifier) => mockPhone.notifications.delete(identifier),
   cancelAllScheduledNotificationsAsync: async () => mockPhone.notifications.clear(),
   dismissAllNotificationsAsync: async () => {},
   getLastNotificationResponse: () => null,
@@ -81,7 +91,12 @@ jest.mock('expo-background-task', () => ({
 }));
 
 jest.mock('expo-mail-composer', () => ({
-  MailComposerStatus: { CANCELLED: 'cancelled' },
   isAvailableAsync: async () => mockPhone.hasMailAccount,
-  composeAsync: async (mail) => (mockPhone.mails.push(mail), { status: 'sent' }),
+  async composeAsync(mail) {
+    mockPhone.mails.push(mail);
+    const status = await mockPhone.composer;
+    if (status instanceof Error) throw status;
+    // The Android module resolves with "sent" for any result of the activity.
+    return { status: require('react-native').Platform.OS === 'android' ? 'sent' : status };
+  },
 }));

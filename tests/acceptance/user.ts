@@ -1,11 +1,17 @@
 import { rmSync } from 'node:fs';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { FakeHealthSource } from '@/lib/health/FakeHealthSource';
 import { deleteAllData } from '@/lib/state/settingsActions';
 import { initialState, setState } from '@/lib/state/store';
-import { at, TODAY } from '@/tests/support/fixtures';
-import { phone } from './phone';
+import { at, samplesOf, TODAY } from '@/tests/support/fixtures';
+import { freshSystem, phone } from './phone';
+
+const stateListeners = new Set();
+AppState.addEventListener = (_, listener) => (
+  stateListeners.add(listener),
+  { remove: () => stateListeners.delete(listener) }
+);
 
 afterAll(() => rmSync(phone.folder, { recursive: true }));
 
@@ -16,14 +22,38 @@ export async function tap(label) {
   await settle();
 }
 
-export async function pickTime(label, hour, minute) {
-  const answer = [{}, new Date(2001, 0, 15, hour, minute)];
-  if (Platform.OS === 'ios') fireEvent(screen.getByLabelText(label), 'valueChange', ...answer);
+/** A picker that is given no zone works in the phone's, whose past offsets differ from the runtime's by an hour. */
+function turnPicker({ value, timeZoneName, onValueChange }, [hour, minute]) {
+  const picked =
+    timeZoneName === 'UTC'
+      ? new Date(value).setUTCHours(hour, minute)
+      : new Date(value).setHours(hour + 1, minute);
+  act(() => onValueChange({}, new Date(picked)));
+}
+
+/** Turns the picker through each `[hour, minute]`. iOS reports every step, and Android the last. */
+export async function pickTime(label, ...steps) {
+  await tap(new RegExp(`^${label}, `));
+  if (Platform.OS === 'android') turnPicker(phone.timePicker, steps.at(-1));
   else {
-    await tap(new RegExp(`^${label}, `));
-    act(() => phone.answerTimePicker(...answer));
+    for (const step of steps) turnPicker(screen.getByTestId('time-picker').props, step);
+    await tap('Done');
   }
   await settle();
+}
+
+export const sees = (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+export const seesNo = (text) =>
+  expect(screen.queryAllByText(text).map(({ props }) => props.children)).toEqual([]);
+
+export const level = (days, value = 120, untilHour = 24) => samplesOf(days, () => value, untilHour);
+
+export const runBackgroundTask = () => act(() => phone.tasks.get('sync-glucose')());
+
+/** Comes back to the app at a later time. Nothing that takes time has happened yet when this returns. */
+export function comeBackAt(epochMs) {
+  jest.setSystemTime(epochMs);
+  act(() => [...stateListeners].forEach((listener) => listener('active')));
 }
 
 /** Moves the clock, and lets the open app notice. */
@@ -42,13 +72,9 @@ export async function open() {
 
 export async function install(samples, { mode = 'granted', now = at(TODAY, 9), ...system } = {}) {
   jest.useFakeTimers({ now });
-  await deleteAllData();
   const health = new FakeHealthSource(samples, () => Date.now(), mode);
-  Object.assign(
-    phone,
-    { health, settingsOpened: 0, notificationsAllowed: true, hasMailAccount: true, mails: [] },
-    system,
-  );
+  Object.assign(phone, freshSystem(), { health }, system);
+  await deleteAllData();
   await open();
 }
 

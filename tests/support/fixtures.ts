@@ -57,6 +57,13 @@ export const samplesOf = (days, valueAt, untilHour = 0) =>
 export const weekendLunches = (days) =>
   samplesOf(days, ({ date, hour }) => (isWeekend(date) && hour >= 11 && hour < 14 ? 220 : 120), 24);
 
+export const fromDexcom = (samples) =>
+  samples.map((sample) => ({
+    ...sample,
+    source: 'com.dexcom.g7',
+    arrivesAt: Date.parse(sample.timestamp) + 3 * HOUR,
+  }));
+
 export const sampleAt = (epochMs, valueMgdl = 120, more = {}) => ({
   id: `at-${epochMs}`,
   timestamp: new Date(epochMs).toISOString(),
