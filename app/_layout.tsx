@@ -22,6 +22,7 @@ const BEHIND_SETUP = [
   '(tabs)',
   'settings',
   'sources',
+  'record',
   'feedback',
   'notice',
   'day/[date]',

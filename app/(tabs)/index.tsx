@@ -3,21 +3,28 @@ import type { ReactElement } from 'react';
 import { ChartCard } from '@/components/charts/ChartCard';
 import { Banner } from '@/components/common/Banner';
 import { IconButton } from '@/components/common/buttons';
+import { ListCard } from '@/components/common/Card';
+import { HowThisWorks } from '@/components/common/Disclosure';
+import { useFormats } from '@/components/common/formats';
+import { Later } from '@/components/common/Later';
+import { Column } from '@/components/common/layout';
+import { LinkRow } from '@/components/common/rows';
 import { Section } from '@/components/common/Section';
 import { Note } from '@/components/common/Txt';
-import { ForecastStrip } from '@/components/forecast/ForecastStrip';
-import { OutlookCard } from '@/components/forecast/OutlookCard';
-import { WindowRow } from '@/components/forecast/WindowRow';
+import { ForecastList } from '@/components/forecast/ForecastList';
+import { LowWarning } from '@/components/forecast/marks';
+import { forecastMethod } from '@/components/forecast/method';
 import { ProblemBanner } from '@/components/health/problems';
 import { InsightCard } from '@/components/insights/InsightCard';
 import { QuestionsCard } from '@/components/questions/QuestionsCard';
+import { openDay } from '@/components/shell/links';
 import { Page } from '@/components/shell/Page';
 import { PageTitle } from '@/components/shell/PageTitle';
 import { usePullToSync } from '@/components/shell/usePullToSync';
 import { FeedNotices } from '@/components/sources/FeedNotices';
 import { LearningCard } from '@/components/today/LearningCard';
 import { NowCards } from '@/components/today/NowCards';
-import { ReportCard } from '@/components/today/ReportCard';
+import { NoReport, ReportCard } from '@/components/today/ReportCard';
 import { formatDate, formatPastDate } from '@/lib/format/dates';
 import { dismissInsight, togglePin } from '@/lib/state/recordActions';
 import { useAppState } from '@/lib/state/store';
@@ -25,8 +32,8 @@ import { refresh } from '@/lib/state/syncActions';
 import { useInsights } from '@/lib/state/useInsights';
 import { remedies, useFeedProblem, useSyncProblem } from '@/lib/state/useProblems';
 import { useQuestions } from '@/lib/state/useQuestions';
-import { useSnapshot } from '@/lib/state/useSnapshot';
-import { useOutlook, useToday } from '@/lib/state/useToday';
+import { useSnapshot, useWallTime } from '@/lib/state/useSnapshot';
+import { useToday, useTodayPlot } from '@/lib/state/useToday';
 
 const MOST_INSIGHTS = 3;
 
@@ -54,41 +61,52 @@ function Banners(): ReactElement {
   );
 }
 
-export default function Today(): ReactElement {
+/** The first screenful. */
+function AtAGlance(): ReactElement {
   const view = useToday();
-  const outlook = useOutlook();
-  const { insights } = useInsights();
-  const { days } = useQuestions();
-  // Everyday for Dexcom users, so it stands by the reading and not at the top.
-  const delayed = useFeedProblem() === 'delayed';
-  const { today, learnedDays, staleSince } = view;
+  const { today, learnedDays, olderBasis, report, reportDueAt, windows, lastNight } = view;
+  const current = windows.find(({ phase }) => phase === 'now') ?? lastNight;
   return (
-    <Page aboveTabs refreshControl={usePullToSync(refresh)}>
+    <Column gap="snug">
       <PageTitle title="Today" subtitle={formatDate(today, 'long')}>
         <SyncButton />
         <IconButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />
       </PageTitle>
       <Banners />
-      {staleSince !== null && (
+      {olderBasis && (
         <Banner
           tone="plain"
           icon="calendar-outline"
           title="This forecast rests on older days"
-          text={`Your last full day of readings was ${formatPastDate(staleSince, today)}.`}
+          text={`${olderBasis.days} of your last ${olderBasis.of} full days were on or before ${formatPastDate(olderBasis.upTo, today)}.`}
         />
       )}
-      {view.runningNight && <WindowRow status={view.runningNight} />}
-      {outlook && view.runningNight && <OutlookCard outlook={outlook} />}
+      {report && <ReportCard report={report} folded={view.reportFolded} />}
+      {!report && reportDueAt !== null && <NoReport dueAt={reportDueAt} />}
+      <NowCards {...view} onOpenScore={() => router.navigate('/score')} />
+      {learnedDays !== null && <LowWarning status={current} />}
       {learnedDays !== null && <LearningCard days={learnedDays} />}
-      <ReportCard report={view.report} dueAt={view.reportDueAt} />
-      {learnedDays === null && <ForecastStrip windows={view.windows} />}
-      {outlook && !view.runningNight && <OutlookCard outlook={outlook} />}
-      <NowCards latest={view.latest} score={view.score} onOpenScore={() => router.navigate('/score')} />
-      {delayed && <ProblemBanner {...remedies} problem="delayed" />}
-      <ChartCard title="The shape of your day" plot={view.plot} range={view.range} />
-      {insights.length > 0 && (
+      {learnedDays === null && windows.length > 0 && <ForecastList {...view} />}
+    </Column>
+  );
+}
+
+function FurtherDown(): ReactElement {
+  const { clear } = useInsights();
+  const { days } = useQuestions();
+  return (
+    <>
+      <Note centred>Not for treatment decisions: use your CGM’s app.</Note>
+      {/* Everyday for Dexcom users, so it does not stand at the top. */}
+      {useFeedProblem() === 'delayed' && <ProblemBanner {...remedies} problem="delayed" />}
+      <ChartCard title="Last night and today" {...useTodayPlot()} now={useWallTime()} />
+      <ListCard>
+        <LinkRow icon="calendar-outline" label="Yesterday" onPress={() => openDay(days[1].date)} />
+        <LinkRow icon="ribbon-outline" label="Track record" onPress={() => router.push('/record')} />
+      </ListCard>
+      {clear.length > 0 && (
         <Section title="Insights">
-          {insights.slice(0, MOST_INSIGHTS).map((insight) => (
+          {clear.slice(0, MOST_INSIGHTS).map((insight) => (
             <InsightCard
               key={insight.id}
               insight={insight}
@@ -99,7 +117,18 @@ export default function Today(): ReactElement {
         </Section>
       )}
       <QuestionsCard day={days[0]} onPress={() => router.push('/questions')} />
-      <Note centred>Not for treatment decisions. Use your CGM’s own app for those.</Note>
+      <HowThisWorks paragraphs={forecastMethod(useFormats())} />
+    </>
+  );
+}
+
+export default function Today(): ReactElement {
+  return (
+    <Page aboveTabs refreshControl={usePullToSync(refresh)}>
+      <AtAGlance />
+      <Later>
+        <FurtherDown />
+      </Later>
     </Page>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Disclosure } from '@/components/common/Disclosure';
 import { ProblemBanner } from '@/components/health/problems';
 import { InsightCard } from '@/components/insights/InsightCard';
 import { NoInsights } from '@/components/insights/NoInsights';
@@ -11,15 +12,21 @@ import { useInsights } from '@/lib/state/useInsights';
 import { useSyncProblem } from '@/lib/state/useProblems';
 
 export default function Insights(): ReactElement {
-  const { insights, usableDays } = useInsights();
+  const { clear, chance, usableDays } = useInsights();
+  const [clearCards, chanceCards] = [clear, chance].map((insights) =>
+    insights.map((insight) => (
+      <InsightCard key={insight.id} insight={insight} onTogglePin={togglePin} onDismiss={dismissInsight} />
+    )),
+  );
   return (
     <Page aboveTabs refreshControl={usePullToSync(refresh)}>
       <PageTitle title="Insights" />
       <ProblemBanner {...useSyncProblem()} />
-      {insights.length === 0 && <NoInsights usableDays={usableDays} />}
-      {insights.map((insight) => (
-        <InsightCard key={insight.id} insight={insight} onTogglePin={togglePin} onDismiss={dismissInsight} />
-      ))}
+      {clear.length === 0 && <NoInsights usableDays={usableDays} />}
+      {clearCards}
+      {chance.length > 0 && (
+        <Disclosure label={`${chance.length} that could be chance`}>{chanceCards}</Disclosure>
+      )}
     </Page>
   );
 }

@@ -5,7 +5,6 @@ import { useFormats } from '@/components/common/formats';
 import { Section } from '@/components/common/Section';
 import { Note } from '@/components/common/Txt';
 import { WindowRow } from '@/components/forecast/WindowRow';
-import { chartTitle } from '@/components/forecast/wording';
 import { ScoreCard } from '@/components/score/ScoreCard';
 import { MissingPage, Pending, SubPage } from '@/components/shell/SubPage';
 import { ReportCard } from '@/components/today/ReportCard';
@@ -23,7 +22,7 @@ function Day({ date }: { date: DayNumber }): ReactElement {
       {day ? (
         <>
           <ScoreCard context={day.context} until={until} />
-          <ChartCard title={chartTitle(day.plot)} plot={day.plot} range={day.range} />
+          <ChartCard plot={day.plot} range={day.range} />
           <Section title="Parts of the day">
             <Note>
               The middle half of readings, in {unitLabel}.
@@ -32,10 +31,12 @@ function Day({ date }: { date: DayNumber }): ReactElement {
                 ` ${forecasts.every(({ afterwards }) => afterwards) ? 'These' : 'Some of these'} forecasts were worked out afterwards, from earlier days only.`}
             </Note>
             {day.windows.map((status) => (
-              <WindowRow key={status.window} status={status} />
+              <WindowRow key={status.window} status={status}>
+                {null}
+              </WindowRow>
             ))}
           </Section>
-          <ReportCard report={day.report} />
+          {day.report && <ReportCard report={day.report} />}
         </>
       ) : (
         <Pending failed={failed} />

@@ -9,7 +9,8 @@ import { useInsights } from '@/lib/state/useInsights';
 
 export default function InsightDetail(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const insight = useInsights().insights.find((candidate) => candidate.id === id);
+  const { clear, chance } = useInsights();
+  const insight = [...clear, ...chance].find((candidate) => candidate.id === id);
   return (
     <SubPage title="Insight">
       {insight ? (

@@ -1,5 +1,6 @@
 import type { Formats } from '@/components/common/formats';
-import type { GlucosePlot } from '@/lib/glucose/forecast/band';
+import { outOf } from '@/lib/format/numbers';
+import type { GlucosePlot, PlotReading } from '@/lib/glucose/plot';
 
 /** What the chart shows, for a screen reader. */
 export function plotSummary({ span, band, actual }: GlucosePlot, formats: Formats): string {
@@ -18,4 +19,19 @@ export function plotSummary({ span, band, actual }: GlucosePlot, formats: Format
     );
   }
   return sentences.join(' ');
+}
+
+export function readoutText(
+  { time, actual, usual, lowDays, days }: PlotReading,
+  formats: Formats,
+): { title: string; detail: string } {
+  const value = actual === null ? '' : ` · ${formats.glucose(actual)}\u00a0${formats.unitLabel}`;
+  const lines = [
+    usual && `Usually ${formats.range(usual.p25, usual.p75)}`,
+    days > 0 && `A low in this hour on ${outOf(lowDays, days, 'day')}`,
+  ];
+  return {
+    title: formats.time(time) + value,
+    detail: lines.filter(Boolean).join('\n') || (value ? '' : 'No readings'),
+  };
 }

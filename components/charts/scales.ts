@@ -1,5 +1,5 @@
-import { clampForDisplay } from '@/lib/format/glucose';
-import type { GlucosePlot } from '@/lib/glucose/forecast/band';
+import { clampForDisplay, toWholeMgdl, type Unit } from '@/lib/format/glucose';
+import type { GlucosePlot } from '@/lib/glucose/plot';
 import type { Span } from '@/lib/glucose/calendar';
 import { SPIKE_MGDL, type TargetRange } from '@/lib/glucose/readings/tally';
 
@@ -16,9 +16,43 @@ export function valuesIn({ band, actual }: GlucosePlot): number[] {
 }
 
 /** Holds all the data, the target range and the spike line. */
-export function extentOf(plot: GlucosePlot, range: TargetRange): Extent {
+function extentOf(plot: GlucosePlot, range: TargetRange): Extent {
   const values = [...valuesIn(plot), range.lowMgdl, range.highMgdl, SPIKE_MGDL].map(clampForDisplay);
   return { min: Math.min(...values) - MARGIN_MGDL, max: Math.max(...values) + MARGIN_MGDL };
+}
+
+const ROUND_LEVELS: Record<Unit, number[]> = { mgdl: [250, 400, 300, 350], mmol: [14, 18, 22] };
+
+/** Levels above the target range that are round in the user's unit, most wanted first. */
+export function roundLevels(
+  unit: Unit,
+  range: TargetRange,
+  extent: Extent,
+): { mgdl: number; label: string }[] {
+  return ROUND_LEVELS[unit]
+    .map((level) => ({ mgdl: toWholeMgdl(level, unit), label: String(level) }))
+    .filter(({ mgdl }) => mgdl > range.highMgdl && mgdl < extent.max);
+}
+
+/** A plot's size, and where times and values fall in it. */
+export interface Frame {
+  width: number;
+  height: number;
+  extent: Extent;
+  x(time: number): number;
+  y(mgdl: number): number;
+}
+
+export function frameOf(plot: GlucosePlot, range: TargetRange, width: number, height: number): Frame {
+  const { start, end } = plot.span;
+  const extent = extentOf(plot, range);
+  return {
+    width,
+    height,
+    extent,
+    x: (time) => ((time - start) / (end - start)) * width,
+    y: (mgdl) => ((extent.max - clampForDisplay(mgdl)) / (extent.max - extent.min)) * height,
+  };
 }
 
 /** Keeps each candidate, in order of importance, that stands clear of those already kept. */

@@ -9,6 +9,7 @@ export const TONES = {
   good: { ink: 'goodInk', wash: 'goodWash' },
   warn: { ink: 'warnInk', wash: 'warnWash' },
   alert: { ink: 'alertInk', wash: 'alertWash' },
+  bare: { ink: 'inkMuted', wash: 'card' },
   plain: { ink: 'inkMuted', wash: 'sunken' },
 } satisfies Record<string, { ink: Colour; wash: Colour }>;
 
@@ -17,7 +18,7 @@ export type Tone = keyof typeof TONES;
 const SHAPE = {
   borderRadius: CORNER.field,
   paddingHorizontal: GAP.small,
-  paddingVertical: GAP.hair,
+  paddingVertical: 1,
   maxWidth: '100%',
 } as const;
 

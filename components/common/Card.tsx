@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { stylesFor, useLook } from '@/lib/ui/look';
 import { CARD_SHADOW, CORNER, GAP, type Colour } from '@/lib/ui/tokens';
+import { Divider } from './layout';
 import { Tappable, type TappableProps } from './Tappable';
 
 const useStyles = stylesFor(() => ({
@@ -19,5 +20,19 @@ export function TappableCard({
 }: TappableProps & { fill?: Colour }): ReactElement {
   return (
     <Tappable style={[useStyles().card, { backgroundColor: useLook().palette[fill] }, style]} {...rest} />
+  );
+}
+
+/** Rows, with a line between each two. */
+export function ListCard({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Card style={{ paddingVertical: GAP.tight, gap: 0 }}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
   );
 }

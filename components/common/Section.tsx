@@ -1,7 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { GAP } from '@/lib/ui/tokens';
-import { Column } from './layout';
-import { Overline } from './Txt';
+import { Column, Row } from './layout';
+import { Note, Overline } from './Txt';
+
+export function SectionHead({ title, note }: { title: string; note?: string }): ReactElement {
+  return (
+    <Row wrap spread style={{ rowGap: 0 }}>
+      <Overline style={{ flexShrink: 1 }}>{title}</Overline>
+      {note ? <Note style={{ flexShrink: 1 }}>{note}</Note> : null}
+    </Row>
+  );
+}
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (

@@ -74,7 +74,7 @@ export function PillButton(
 }
 
 export function IconButton(
-  props: ButtonProps & { icon: IconName; colour?: Colour; tick?: boolean },
+  props: ButtonProps & { icon: IconName; colour?: Colour; tick?: boolean; repeatable?: boolean },
 ): ReactElement {
   const { icon, colour = 'accent', busy, ...rest } = props;
   const { palette } = useLook();

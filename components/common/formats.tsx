@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { formatGlucose, formatGlucoseRange, UNIT_LABELS, type Unit } from '@/lib/format/glucose';
-import { formatTime, formatTimeSpan } from '@/lib/format/times';
+import { formatHours, formatTime, formatTimeSpan } from '@/lib/format/times';
 
 interface Habits {
   unit: Unit;
@@ -13,6 +13,7 @@ export interface Formats extends Habits {
   glucose(mgdl: number): string;
   range(fromMgdl: number, toMgdl: number): string;
   time(minutes: number): string;
+  hours(span: { start: number; end: number }): string;
   span(span: { start: number; end: number }): string;
 }
 
@@ -27,6 +28,7 @@ export function FormatsProvider({ unit, hour24, children }: Habits & { children:
       glucose: (mgdl) => formatGlucose(mgdl, unit),
       range: (from, to) => formatGlucoseRange(from, to, unit),
       time: (minutes) => formatTime(minutes, hour24),
+      hours: ({ start, end }) => formatHours(start, end, hour24),
       span: ({ start, end }) => formatTimeSpan(start, end, hour24),
     }),
     [unit, hour24],

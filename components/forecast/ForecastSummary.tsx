@@ -1,62 +1,54 @@
 import type { ReactElement } from 'react';
-import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { Figure } from '@/components/common/Figure';
 import { useFormats } from '@/components/common/formats';
 import { Column, Divider, FILL, Row } from '@/components/common/layout';
 import { FactRow } from '@/components/common/rows';
 import { Note, Txt } from '@/components/common/Txt';
-import { formatPercent } from '@/lib/format/numbers';
-import { capitalise } from '@/lib/format/words';
-import type { Span } from '@/lib/glucose/calendar';
-import { SPIKE_MGDL } from '@/lib/glucose/readings/tally';
-import type { ShownForecast } from '@/lib/glucose/forecast/windowStatus';
+import { outOf, plural } from '@/lib/format/numbers';
+import { MATCH_NOUNS } from '@/lib/glucose/forecast/matching';
+import type { ShownForecast, WindowStatus } from '@/lib/glucose/forecast/windowStatus';
+import { WINDOW_WORDS } from '@/lib/glucose/windows';
 import { useLook } from '@/lib/ui/look';
-import { RiskBadge, WeatherIcon } from './marks';
-import { basisText } from './wording';
+import { ForecastNotes, LowWarning, RiskBadge, WeatherIcon } from './marks';
+import { leadOf, roughly, spikeText } from './wording';
 
-export function ForecastSummary({ forecast, span }: { forecast: ShownForecast; span: Span }): ReactElement {
+export function ForecastSummary({
+  status,
+  forecast,
+}: {
+  status: WindowStatus;
+  forecast: ShownForecast;
+}): ReactElement {
   const formats = useFormats();
   const { cramped } = useLook();
-  const facts = [
-    { value: formatPercent(forecast.tirEstimate), name: 'time in range' },
-    {
-      value: `${forecast.spikeDays} of ${forecast.basisDays}`,
-      name: `days over ${formats.glucose(SPIKE_MGDL)}`,
-    },
-    { value: `${forecast.lowDays} of ${forecast.basisDays}`, name: 'days with a low' },
-  ];
+  const { p25, p75, inRange } = leadOf(status)!;
+  const { spikeDays, basisDays, window, dayType } = forecast;
+  const outlook = status.outlook?.figures;
   return (
     <Card>
+      <LowWarning status={status} />
       <Row>
         <Column gap="none" style={FILL}>
-          <Note>{formats.span(span)} · expected range</Note>
-          <Figure value={formats.range(forecast.p25, forecast.p75)} suffix={formats.unitLabel} />
+          <Note>{outlook ? 'Expected range from now' : 'Expected range'}</Note>
+          <Figure
+            value={formats.range(p25, p75)}
+            suffix={formats.unitLabel}
+            colour={status.nearLow ? 'inkMuted' : 'ink'}
+          />
         </Column>
-        {!cramped && <WeatherIcon forecast={forecast} size={52} />}
+        {!cramped && <WeatherIcon status={status} size={52} />}
       </Row>
       <Row wrap>
-        <RiskBadge forecast={forecast} />
-        {forecast.early && <Badge tone="plain" text={basisText(forecast)} />}
+        <RiskBadge status={status} />
+        <Txt>{inRange}</Txt>
       </Row>
-      <Note>
-        On days like this, half of your readings fell in this range, a quarter below it and a quarter above.
-      </Note>
+      <ForecastNotes status={status} />
       <Divider />
-      {cramped ? (
-        facts.map(({ name, value }) => <FactRow key={name} name={capitalise(name)} value={value} />)
-      ) : (
-        <Row gap="tight" style={{ alignItems: 'flex-start' }}>
-          {facts.map(({ name, value }) => (
-            <Column key={name} accessible gap="none" style={FILL}>
-              <Txt size="lead" bold centred>
-                {value}
-              </Txt>
-              <Note centred>{name}</Note>
-            </Column>
-          ))}
-        </Row>
-      )}
+      {outlook && <FactRow name="Spike chance from now" value={roughly(outlook.spikeChance)} />}
+      <FactRow name={spikeText(formats)} value={outOf(spikeDays, basisDays, WINDOW_WORDS[window].counted)} />
+      <FactRow name="Based on" value={plural(basisDays, MATCH_NOUNS[dayType])} />
+      {dayType === 'all' && <Note>No earlier day was of this type, so all your usable days stand in.</Note>}
     </Card>
   );
 }

@@ -2,113 +2,96 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormats } from '@/components/common/formats';
-import { Icon } from '@/components/common/Icon';
-import { Row } from '@/components/common/layout';
+import { Column, FILL, Row } from '@/components/common/layout';
 import { Tappable } from '@/components/common/Tappable';
 import { Note, Txt } from '@/components/common/Txt';
 import { openWindow } from '@/components/shell/links';
-import { formatPercent } from '@/lib/format/numbers';
 import type { WindowStatus } from '@/lib/glucose/forecast/windowStatus';
 import { stylesFor, useLook } from '@/lib/ui/look';
-import { CARD_SHADOW, CORNER, GAP } from '@/lib/ui/tokens';
-import { LowsMarker, RiskBadge, WeatherIcon } from './marks';
-import { WEATHER } from './weather';
-import {
-  basisText,
-  eventsText,
-  hoursText,
-  inRangeText,
-  noForecastText,
-  spokenStatus,
-  windowName,
-} from './wording';
+import { CARD_SHADOW, CORNER, GAP, MIN_TARGET } from '@/lib/ui/tokens';
+import { ForecastNotes, LowWarning, RiskBadge, WeatherIcon } from './marks';
+import { RangeBar, type BarScale } from './RangeBar';
+import { weatherOf } from './weather';
+import { hoursText, leadOf, noForecastText, spokenStatus, windowName } from './wording';
 
-export const TILE_WIDTH = 160;
-
-const useStyles = stylesFor(({ palette, scale }) => ({
-  tile: { width: TILE_WIDTH * scale, borderRadius: CORNER.card, boxShadow: CARD_SHADOW },
+const useStyles = stylesFor(({ palette }) => ({
+  tile: { borderRadius: CORNER.tile, boxShadow: CARD_SHADOW },
   sky: {
-    flexGrow: 1,
-    borderRadius: CORNER.card,
-    paddingVertical: GAP.medium,
-    paddingHorizontal: GAP.tight,
-    alignItems: 'center',
-    gap: GAP.hair,
+    minHeight: MIN_TARGET,
+    justifyContent: 'center',
+    borderRadius: CORNER.tile,
+    paddingVertical: GAP.snug,
+    paddingHorizontal: GAP.medium,
   },
   ring: {
     position: 'absolute',
     inset: 0,
-    borderRadius: CORNER.card,
+    borderRadius: CORNER.tile,
     borderWidth: 2,
     borderColor: palette.accent,
   },
-  icon: { minHeight: 40 },
-  foot: { flexGrow: 1, marginTop: GAP.tight, alignItems: 'center', justifyContent: 'center' },
+  alertRing: { borderColor: palette.alertInk },
+  icon: { alignSelf: 'flex-start', marginLeft: -GAP.hair, marginVertical: GAP.tight },
+  line: { rowGap: 0, columnGap: GAP.snug },
 }));
 
-function Foot({ status: { phase, forecast, outcome } }: { status: WindowStatus }): ReactElement | null {
-  const formats = useFormats();
-  const events = outcome && eventsText(outcome, formats);
-  return (
-    <>
-      {forecast && (phase !== 'passed' || forecast.early) && <Note>{basisText(forecast)}</Note>}
-      {phase === 'passed' && !outcome && <Note>Few readings came</Note>}
-      {outcome && <Txt size="small" bold centred>{`Was ${formatPercent(outcome.tir)} in range`}</Txt>}
-      {events ? <Note centred>{events}</Note> : null}
-    </>
-  );
-}
-
-export function ForecastTile({ status }: { status: WindowStatus }): ReactElement {
+/** A window that is under way or still to come. */
+export function ForecastTile({ status, scale }: { status: WindowStatus; scale: BarScale }): ReactElement {
   const styles = useStyles();
   const formats = useFormats();
-  const { palette } = useLook();
-  const { window, phase, forecast } = status;
-  const sky = forecast && phase !== 'passed' ? palette[WEATHER[forecast.spikeRisk].sky] : palette.card;
-  const hours = hoursText(status, formats);
-  const when = {
-    asleep: ' ',
-    ahead: hours,
-    now: hours,
-    passed: 'Passed',
-  };
+  const { palette, cramped } = useLook();
+  const { window, phase, outlook, nearLow } = status;
+  const isNow = phase === 'now';
+  const lead = leadOf(status);
   return (
     <Tappable label={spokenStatus(status, formats)} style={styles.tile} onPress={() => openWindow(status)}>
-      <LinearGradient colors={[sky, palette.card]} end={[0.5, 0.8]} style={styles.sky}>
-        <Txt bold>{windowName(window)}</Txt>
-        <Note bold={phase === 'now'} colour={phase === 'now' ? 'accentInk' : 'inkMuted'}>
-          {when[phase]}
-        </Note>
-        <Row gap="tight" style={styles.icon}>
-          {forecast ? (
-            <WeatherIcon forecast={forecast} />
-          ) : (
-            <Icon
-              name={phase === 'asleep' ? 'bed-outline' : 'help-circle-outline'}
-              colour="inkMuted"
-              size={32}
-            />
+      <LinearGradient
+        colors={[palette[weatherOf(status).sky], palette.card]}
+        start={[0, 0]}
+        end={[nearLow ? 1 : 0.7, 0]}
+        style={styles.sky}
+      >
+        <LowWarning status={status} />
+        <Row>
+          {!cramped && (
+            <View testID="tile-icon" style={styles.icon}>
+              <WeatherIcon status={status} size={30} />
+            </View>
           )}
-          {forecast && <LowsMarker forecast={forecast} />}
+          <Column gap="none" style={FILL}>
+            <Row wrap style={styles.line}>
+              {cramped && <WeatherIcon status={status} size={24} />}
+              <Txt bold>{windowName(window)}</Txt>
+              <Note bold={isNow} colour={isNow ? 'accentInk' : 'inkMuted'} style={{ flexGrow: 1 }}>
+                {phase !== 'asleep' && hoursText(status, formats)}
+              </Note>
+              {lead ? (
+                <Txt testID="tile-range" bold colour={nearLow ? 'inkMuted' : 'ink'}>
+                  {formats.range(lead.p25, lead.p75)}
+                </Txt>
+              ) : (
+                <Note>{noForecastText(status)}</Note>
+              )}
+            </Row>
+            {lead && (
+              <>
+                <Row wrap spread style={styles.line}>
+                  <RiskBadge status={status} />
+                  <Note>{lead.inRange}</Note>
+                </Row>
+                <RangeBar
+                  from={lead.p25}
+                  to={lead.p75}
+                  reading={outlook?.figures && outlook.reading?.mgdl}
+                  scale={scale}
+                />
+              </>
+            )}
+            <ForecastNotes status={status} />
+          </Column>
         </Row>
-        {forecast ? (
-          <>
-            <Txt size="lead" bold>
-              {formats.range(forecast.p25, forecast.p75)}
-            </Txt>
-            <Note>{inRangeText(forecast.tirEstimate)}</Note>
-            <RiskBadge forecast={forecast} />
-          </>
-        ) : (
-          <Txt centred colour="inkMuted">
-            {noForecastText(status)}
-          </Txt>
-        )}
-        <View style={styles.foot}>
-          <Foot status={status} />
-        </View>
       </LinearGradient>
-      {phase === 'now' && <View style={styles.ring} />}
+      {isNow && <View style={[styles.ring, nearLow && styles.alertRing]} />}
     </Tappable>
   );
 }

@@ -1,62 +1,52 @@
-import type { ReactElement } from 'react';
-import { TappableCard } from '@/components/common/Card';
+import type { ReactElement, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Flag } from '@/components/common/Flag';
 import { useFormats } from '@/components/common/formats';
 import { Column, FILL, Row } from '@/components/common/layout';
 import { Chevron } from '@/components/common/rows';
+import { Tappable } from '@/components/common/Tappable';
 import { Note, Txt } from '@/components/common/Txt';
 import { openWindow } from '@/components/shell/links';
 import type { WindowStatus } from '@/lib/glucose/forecast/windowStatus';
-import { useLook } from '@/lib/ui/look';
-import { LowsMarker, RiskBadge, WeatherIcon } from './marks';
-import {
-  basisText,
-  eventsText,
-  hoursText,
-  inRangeText,
-  noForecastText,
-  spokenStatus,
-  windowName,
-} from './wording';
+import { GAP, MIN_TARGET } from '@/lib/ui/tokens';
+import { lowsText, noOutcomeText, spikeText, spokenStatus, windowName } from './wording';
 
-/** A window as a list row: its forecast and, once it has passed, what happened. */
-export function WindowRow({ status }: { status: WindowStatus }): ReactElement {
+interface WindowRowProps {
+  status: WindowStatus;
+  icon?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  /** The figures beside the name. */
+  children: ReactNode;
+}
+
+const ROW = {
+  minHeight: MIN_TARGET,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: GAP.small,
+  paddingVertical: GAP.hair,
+} as const;
+
+/** A window in brief, marked by what happened in it and never by what was forecast. */
+export function WindowRow({ status, icon, style, children }: WindowRowProps): ReactElement {
   const formats = useFormats();
-  const { cramped } = useLook();
-  const { window, phase, forecast, outcome } = status;
-  const events = outcome && eventsText(outcome, formats);
+  const { window, lows, spiked } = status;
+  const noOutcome = noOutcomeText(status);
   return (
-    <TappableCard label={spokenStatus(status, formats)} onPress={() => openWindow(status)}>
-      <Row gap="medium">
-        {forecast && !cramped && <WeatherIcon forecast={forecast} />}
-        <Column gap="hair" style={FILL}>
-          <Row wrap style={{ rowGap: 0 }}>
-            <Txt bold>{windowName(window)}</Txt>
-            {phase !== 'asleep' && <Note>{hoursText(status, formats)}</Note>}
-          </Row>
-          <Note>
-            {forecast
-              ? `Forecast ${formats.range(forecast.p25, forecast.p75)} · ${inRangeText(forecast.tirEstimate)}`
-              : phase === 'asleep'
-                ? noForecastText(status)
-                : 'No forecast'}
-          </Note>
-          {outcome && (
-            <Txt size="small" bold>
-              Actual {formats.range(outcome.p25, outcome.p75)} · {inRangeText(outcome.tir)}
-              {events ? `\n${events}` : ''}
-            </Txt>
-          )}
-          {phase === 'passed' && !outcome && <Note>Too few readings to say how it went</Note>}
-          {forecast && (
-            <Row wrap style={{ marginTop: 2, rowGap: 0 }}>
-              <RiskBadge forecast={forecast} />
-              <LowsMarker forecast={forecast} />
-              {forecast.early && <Note>{basisText(forecast)}</Note>}
-            </Row>
-          )}
-        </Column>
-        <Chevron />
-      </Row>
-    </TappableCard>
+    <Tappable label={spokenStatus(status, formats)} style={[ROW, style]} onPress={() => openWindow(status)}>
+      {icon}
+      <Column gap="none" style={FILL}>
+        <Row wrap spread style={{ rowGap: 0 }}>
+          <Txt bold>{windowName(window)}</Txt>
+          {children}
+        </Row>
+        <Row wrap style={{ rowGap: 0 }}>
+          {lows.length > 0 && <Flag kind="low">{lowsText(lows)}</Flag>}
+          {spiked && <Flag kind="high">{spikeText(formats)}</Flag>}
+          {noOutcome !== null && <Note style={{ flexShrink: 1 }}>{noOutcome}</Note>}
+        </Row>
+      </Column>
+      {!icon && <Chevron />}
+    </Tappable>
   );
 }

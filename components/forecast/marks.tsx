@@ -1,30 +1,42 @@
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/common/Badge';
+import { Flag } from '@/components/common/Flag';
+import { useFormats } from '@/components/common/formats';
 import { Icon } from '@/components/common/Icon';
-import { Txt } from '@/components/common/Txt';
-import type { ShownForecast } from '@/lib/glucose/forecast/windowStatus';
-import { WEATHER } from './weather';
-import { lowsText, riskText } from './wording';
+import { Note } from '@/components/common/Txt';
+import type { WindowStatus } from '@/lib/glucose/forecast/windowStatus';
+import { weatherOf } from './weather';
+import { lowsMarkerText, lowsText, lowWarning, outlookNote, riskText } from './wording';
 
 interface MarkProps {
-  forecast: ShownForecast;
+  status: WindowStatus;
 }
 
-export function WeatherIcon({ forecast, size = 36 }: MarkProps & { size?: number }): ReactElement {
-  const { icon, colour } = WEATHER[forecast.spikeRisk];
+export function WeatherIcon({ status, size }: MarkProps & { size: number }): ReactElement {
+  const { icon, colour } = weatherOf(status);
   return <Icon name={icon} colour={colour} size={size} />;
 }
 
-export function RiskBadge({ forecast }: MarkProps): ReactElement {
-  return <Badge tone={WEATHER[forecast.spikeRisk].tone} text={riskText(forecast)} />;
+export function RiskBadge({ status }: MarkProps): ReactElement | null {
+  return status.risk && <Badge tone={weatherOf(status).tone} text={riskText(status.risk)} />;
 }
 
-/** Without it, a night spent low would simply be sunny. */
-export function LowsMarker({ forecast }: MarkProps): ReactElement | null {
-  if (!forecast.lowsMarker) return null;
+export function LowWarning({ status }: MarkProps): ReactElement | null {
+  const warning = lowWarning(status, useFormats());
+  return warning === null ? null : <Flag kind="low">{warning}</Flag>;
+}
+
+/** What follows a window's figures: its lows, then where the outlook starts from or why there is none. */
+export function ForecastNotes({ status }: MarkProps): ReactElement {
+  const formats = useFormats();
+  const { forecast, phase, lows, nearLow } = status;
+  const note = outlookNote(status, formats);
   return (
-    <Txt size="small" bold colour="alertInk">
-      {lowsText(forecast)}
-    </Txt>
+    <>
+      {phase === 'now' && !nearLow && lows.length > 0 && <Flag kind="low">So far {lowsText(lows)}</Flag>}
+      {forecast?.lowsMarker && <Flag kind="low">{lowsMarkerText(forecast, formats)}</Flag>}
+      {note !== null && <Note>{note}</Note>}
+      {forecast?.early && <Note>Early estimate</Note>}
+    </>
   );
 }

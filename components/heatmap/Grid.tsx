@@ -12,7 +12,7 @@ import { useLook } from '@/lib/ui/look';
 import { TYPE_SCALE } from '@/lib/ui/tokens';
 import { CELL_GAP, geometryFor, GRID_PADDING } from './geometry';
 import { GridRow } from './GridRow';
-import { Mark } from './Mark';
+import { Mark } from '@/components/common/Mark';
 import type { CellPlace } from './useCellPicker';
 
 interface GridProps {

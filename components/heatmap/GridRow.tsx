@@ -7,7 +7,7 @@ import { formatDate, type DayNumber } from '@/lib/format/dates';
 import type { HeatRow } from '@/lib/glucose/review/heatmap';
 import { stylesFor, useLook } from '@/lib/ui/look';
 import { CELL_GAP, geometryFor, GRID_PADDING, nearestHour } from './geometry';
-import { Mark } from './Mark';
+import { Mark } from '@/components/common/Mark';
 import { rowSummary } from './wording';
 
 interface GridRowProps {

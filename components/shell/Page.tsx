@@ -6,7 +6,7 @@ import { GAP } from '@/lib/ui/tokens';
 
 export const usePageStyles = stylesFor(({ palette }) => ({
   page: { flex: 1, backgroundColor: palette.page },
-  content: { padding: GAP.large, gap: GAP.medium, flexGrow: 1 },
+  content: { padding: GAP.large, paddingTop: GAP.tight, gap: GAP.medium, flexGrow: 1 },
 }));
 
 /** Fills the screen below the status bar. */

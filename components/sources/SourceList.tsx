@@ -3,7 +3,7 @@ import { Card } from '@/components/common/Card';
 import { Column, Divider } from '@/components/common/layout';
 import { OptionRow } from '@/components/common/rows';
 import { Note, Txt } from '@/components/common/Txt';
-import { formatCount, plural } from '@/lib/format/numbers';
+import { formatCount, outOf } from '@/lib/format/numbers';
 import type { SourceSummary } from '@/lib/glucose/readings/verdicts';
 import { LEFT_OUT_REASONS } from './wording';
 
@@ -17,7 +17,7 @@ function SourceCounts({ source: { name, stored, counts } }: { source: SourceSumm
   return (
     <Column accessible gap="none">
       <Txt bold>{name}</Txt>
-      <Txt>{`${formatCount(counts.used ?? 0)} of ${plural(stored, 'reading')} counted`}</Txt>
+      <Txt>{`${outOf(counts.used ?? 0, stored, 'reading')} counted`}</Txt>
       {Object.entries(LEFT_OUT_REASONS).map(([verdict, reason]) => {
         const count = counts[verdict as keyof typeof counts];
         return count ? <Note key={verdict}>{`${formatCount(count)} left out: ${reason}`}</Note> : null;

@@ -1,70 +1,116 @@
 import type { ReactElement } from 'react';
-import { Badge, type Tone } from '@/components/common/Badge';
 import { Card, TappableCard } from '@/components/common/Card';
-import { Figure } from '@/components/common/Figure';
-import { useFormats } from '@/components/common/formats';
-import { Pair, Row } from '@/components/common/layout';
+import { Flag } from '@/components/common/Flag';
+import { useFormats, type Formats } from '@/components/common/formats';
+import { Row } from '@/components/common/layout';
 import { Note, Txt } from '@/components/common/Txt';
-import { isOffScale } from '@/lib/format/glucose';
+import { lowsLength } from '@/components/forecast/wording';
+import { openWindow } from '@/components/shell/links';
+import { formatPercent, plural } from '@/lib/format/numbers';
 import { formatAge } from '@/lib/format/times';
 import type { WallTime } from '@/lib/glucose/calendar';
+import type { WindowStatus } from '@/lib/glucose/forecast/windowStatus';
 import type { LatestReading } from '@/lib/glucose/readings/latest';
-import type { Level } from '@/lib/glucose/readings/tally';
-import { GAP } from '@/lib/ui/tokens';
+import { CORNER, GAP } from '@/lib/ui/tokens';
 
 interface NowCardsProps {
   latest: LatestReading | null;
+  lastNight: WindowStatus;
   score: { value: number; until: WallTime } | null;
   onOpenScore(): void;
 }
 
-const HALF = { flexGrow: 1, gap: GAP.hair };
+interface Fact {
+  name: string;
+  value?: string;
+  unit?: string;
+  detail: string;
+  flag?: 'low' | 'high';
+  faded?: boolean;
+}
 
-const LEVELS: Record<Level, { tone: Tone; text: string }> = {
-  low: { tone: 'alert', text: 'Low' },
-  inRange: { tone: 'good', text: 'In range' },
-  high: { tone: 'warn', text: 'High' },
-  veryHigh: { tone: 'warn', text: 'High' },
+const CARD = {
+  flexGrow: 1,
+  flexShrink: 1,
+  gap: 0,
+  borderRadius: CORNER.tile,
+  paddingVertical: GAP.tight,
+  paddingHorizontal: 10,
 };
 
-function Latest({ latest }: Pick<NowCardsProps, 'latest'>): ReactElement {
-  const formats = useFormats();
-  if (!latest) return <Txt bold>None yet</Txt>;
-  const { valueMgdl, level, ageMs, live } = latest;
-  return (
+const FLAGS = { low: 'low', inRange: undefined, high: 'high', veryHigh: 'high' } as const;
+
+function FactCard({
+  name,
+  value,
+  unit,
+  detail,
+  flag,
+  faded,
+  onPress,
+}: Fact & { onPress?(): void }): ReactElement {
+  const label = [name, value, unit, unit && flag, detail].filter(Boolean).join(', ');
+  const content = (
     <>
-      <Figure
-        value={formats.glucose(valueMgdl)}
-        suffix={formats.unitLabel}
-        colour={live ? 'ink' : 'inkMuted'}
-      />
-      <Note>{formatAge(ageMs)}</Note>
-      <Row wrap gap="tight">
-        {live ? <Badge {...LEVELS[level]} /> : <Badge tone="plain" text="Not current" />}
-        {isOffScale(valueMgdl) && <Badge tone="plain" text="Off the scale" />}
-      </Row>
+      <Note>{name}</Note>
+      {flag ? (
+        <Flag kind={flag} size="lead">
+          {value}
+        </Flag>
+      ) : (
+        <Txt size="lead" bold colour={faded || !value ? 'inkMuted' : 'ink'}>
+          {value ?? '–'}
+        </Txt>
+      )}
+      <Note>{onPress ? `${detail}\u00a0›` : detail}</Note>
     </>
+  );
+  return onPress ? (
+    <TappableCard label={label} style={CARD} onPress={onPress}>
+      {content}
+    </TappableCard>
+  ) : (
+    <Card accessible role="group" aria-label={label} style={CARD}>
+      {content}
+    </Card>
   );
 }
 
-export function NowCards({ latest, score, onOpenScore }: NowCardsProps): ReactElement {
+function latestFact(latest: LatestReading | null, formats: Formats): Fact {
+  if (!latest) return { name: 'Latest', detail: 'None yet' };
+  const { valueMgdl, level, ageMs, live } = latest;
+  const reading = { value: formats.glucose(valueMgdl), unit: formats.unitLabel, detail: formatAge(ageMs) };
+  return live
+    ? { name: 'Latest', flag: FLAGS[level], ...reading }
+    : { name: 'Not current', faded: true, ...reading };
+}
+
+function nightFact({ phase, lows, outcome }: WindowStatus): Fact {
+  const name = phase === 'now' ? 'Tonight' : 'Last night';
+  const isWhole = phase === 'passed';
+  if (lows.length > 0)
+    return {
+      name,
+      flag: 'low',
+      value: plural(lows.length, 'low'),
+      detail: isWhole ? lowsLength(lows) : 'so far',
+    };
+  if (outcome) return { name, value: formatPercent(outcome.tir), detail: 'in range' };
+  return { name, detail: isWhole ? 'Little data' : phase === 'now' ? 'Under way' : 'On its way' };
+}
+
+export function NowCards({ latest, lastNight, score, onOpenScore }: NowCardsProps): ReactElement {
   const formats = useFormats();
-  const until = score && `to ${formats.time(score.until)}`;
   return (
-    <Pair>
-      <Card accessible style={HALF}>
-        <Note>Latest reading</Note>
-        <Latest latest={latest} />
-      </Card>
-      <TappableCard
-        label={`Score so far: ${score ? `${score.value}, ${until}` : 'not enough data'}`}
-        style={HALF}
+    <Row wrap gap="snug" style={{ alignItems: 'stretch' }}>
+      <FactCard {...latestFact(latest, formats)} />
+      <FactCard {...nightFact(lastNight)} onPress={() => openWindow(lastNight)} />
+      <FactCard
+        name="Score so far"
+        value={score?.value.toString()}
+        detail={score ? `to ${formats.time(score.until)}` : 'Little data'}
         onPress={onOpenScore}
-      >
-        <Note>Score so far</Note>
-        {score ? <Figure value={String(score.value)} suffix="of 100" /> : <Txt bold>Not enough data</Txt>}
-        {until && <Note>{until}</Note>}
-      </TappableCard>
-    </Pair>
+      />
+    </Row>
   );
 }

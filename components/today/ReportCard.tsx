@@ -1,33 +1,59 @@
-import type { ReactElement } from 'react';
-import { Card } from '@/components/common/Card';
+import { useState, type ReactElement } from 'react';
+import { Card, TappableCard } from '@/components/common/Card';
 import { useFormats } from '@/components/common/formats';
-import { Note, Overline, Txt } from '@/components/common/Txt';
+import { Icon } from '@/components/common/Icon';
+import { FILL, Row } from '@/components/common/layout';
+import { Note, Txt } from '@/components/common/Txt';
 import { fillGlucosePlaceholders } from '@/lib/format/glucose';
 import type { DayReport } from '@/lib/glucose/forecast/report';
-import { GAP } from '@/lib/ui/tokens';
+import { CORNER, GAP, MIN_TARGET } from '@/lib/ui/tokens';
 
-interface ReportCardProps {
-  report: DayReport | null;
-  /** The minute of the day, while the report is still to come. */
-  dueAt?: number | null;
+const CARD = {
+  minHeight: MIN_TARGET,
+  justifyContent: 'center',
+  gap: 0,
+  paddingVertical: GAP.small,
+  borderRadius: CORNER.tile,
+} as const;
+
+/** `folded` shows the headline alone, until it is tapped. */
+export function ReportCard({ report, folded }: { report: DayReport; folded?: boolean }): ReactElement {
+  const [open, setOpen] = useState(false);
+  const body = fillGlucosePlaceholders(report.body, useFormats().unit);
+  const isWhole = open || !folded;
+  const label = `Morning report: ${report.headline}. ${isWhole ? body : ''}`;
+  const content = (
+    <>
+      <Row>
+        <Txt bold style={FILL}>
+          {report.headline}
+        </Txt>
+        {folded && <Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} />}
+      </Row>
+      {isWhole && <Txt size="small">{body}</Txt>}
+    </>
+  );
+  return folded ? (
+    <TappableCard label={label} aria-expanded={open} style={CARD} onPress={() => setOpen(!open)}>
+      {content}
+    </TappableCard>
+  ) : (
+    <Card accessible role="group" aria-label={label} style={CARD}>
+      {content}
+    </Card>
+  );
 }
 
-export function ReportCard({ report, dueAt = null }: ReportCardProps): ReactElement | null {
+/** `dueAt` is the minute of the day, while the report is still to come. */
+export function NoReport({ dueAt }: { dueAt: number | null }): ReactElement {
   const formats = useFormats();
-  if (!report && dueAt === null) return null;
   return (
-    <Card style={{ gap: GAP.tight }}>
-      <Overline>Morning report</Overline>
-      {report ? (
-        <>
-          <Txt size="lead" bold>
-            {report.headline}
-          </Txt>
-          <Txt>{fillGlucosePlaceholders(report.body, formats.unit)}</Txt>
-        </>
-      ) : (
-        <Note>Today’s report comes at {formats.time(dueAt!)}.</Note>
-      )}
+    <Card style={CARD}>
+      <Note>
+        {dueAt === null
+          ? 'No morning report: one is written only on a day when the app runs after report time, with readings stored.'
+          : `Today’s morning report comes at ${formats.time(dueAt)}.`}
+      </Note>
     </Card>
   );
 }

@@ -26,6 +26,11 @@ export function plural(count: number, noun: string): string {
   return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** "6 of 21 days". */
+export function outOf(count: number, total: number, noun: string): string {
+  return `${formatCount(count)} of ${plural(total, noun)}`;
+}
+
 /** Reads a number as typed: decimal comma or point, stray spaces, and full-width, Arabic or Persian digits. */
 export function parseDecimal(text: string): number | null {
   const clean = text

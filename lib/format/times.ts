@@ -33,6 +33,13 @@ export function formatTimeSpan(from: number, to: number, hour24: boolean): strin
   return `${formatTime(from, hour24)}–${formatTime(to, hour24)}`;
 }
 
+/** Whole hours, briefly: "02–04", or "2–4 am". */
+export function formatHours(from: number, to: number, hour24: boolean): string {
+  return formatTimeSpan(from, to, hour24)
+    .replace(/:00/g, '')
+    .replace(/\s([ap]m)(?=–.*\1)/, '');
+}
+
 export function formatDuration(minutes: number): string {
   const hours = Math.floor(minutes / 60);
   const rest = minutes % 60;

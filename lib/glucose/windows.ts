@@ -5,12 +5,12 @@ import { dateOf, dayTypeOf, midnightOf, type Span, type WallTime } from './calen
 export const WINDOWS = ['morning', 'lunch', 'afternoon', 'dinner', 'overnight'] as const;
 export type WindowName = (typeof WINDOWS)[number];
 
-export const WINDOW_WORDS: Record<WindowName, { name: string; plural: string; during: string }> = {
-  morning: { name: 'Morning', plural: 'mornings', during: 'in the morning' },
-  lunch: { name: 'Lunch', plural: 'lunchtimes', during: 'at lunch' },
-  afternoon: { name: 'Afternoon', plural: 'afternoons', during: 'in the afternoon' },
-  dinner: { name: 'Dinner', plural: 'dinnertimes', during: 'at dinner' },
-  overnight: { name: 'Overnight', plural: 'nights', during: 'overnight' },
+export const WINDOW_WORDS: Record<WindowName, Record<'name' | 'plural' | 'during' | 'counted', string>> = {
+  morning: { name: 'Morning', plural: 'mornings', during: 'in the morning', counted: 'day' },
+  lunch: { name: 'Lunch', plural: 'lunchtimes', during: 'at lunch', counted: 'day' },
+  afternoon: { name: 'Afternoon', plural: 'afternoons', during: 'in the afternoon', counted: 'day' },
+  dinner: { name: 'Dinner', plural: 'dinnertimes', during: 'at dinner', counted: 'day' },
+  overnight: { name: 'Overnight', plural: 'nights', during: 'overnight', counted: 'night' },
 };
 
 export interface WakeTimes {

@@ -1,20 +1,19 @@
 import { useCallback, useMemo } from 'react';
 import { parseDateKey, type DayNumber } from '@/lib/format/dates';
-import { plotOver, type GlucosePlot } from '@/lib/glucose/forecast/band';
 import { calendarSpan } from '@/lib/glucose/calendar';
-import { basisOf } from '@/lib/glucose/forecast/forecast';
-import { HISTORY_DAYS } from '@/lib/glucose/readings/history';
-import { matchFor } from '@/lib/glucose/forecast/matching';
+import { plotOver } from '@/lib/glucose/forecast/band';
+import { latestLowDate } from '@/lib/glucose/forecast/lowPattern';
+import type { GlucosePlot } from '@/lib/glucose/plot';
 import type { DayReport } from '@/lib/glucose/forecast/report';
 import { scoreContextOf, type ScoreContext } from '@/lib/glucose/review/scoreContext';
 import type { TargetRange } from '@/lib/glucose/readings/tally';
-import { trackRecordOf, type TrackRecord } from '@/lib/glucose/forecast/trackRecord';
 import { WINDOWS, windowSpan, type WindowName } from '@/lib/glucose/windows';
-import { windowStatusesOn, type WindowStatus } from '@/lib/glucose/forecast/windowStatus';
+import type { WindowStatus } from '@/lib/glucose/forecast/windowStatus';
 import type { Records } from '@/lib/storage/records';
 import { loadDate, type DateRecords, type Snapshot } from '@/lib/storage/snapshot';
-import { useSnapshot, useWallTime } from './useSnapshot';
+import { useSnapshot } from './useSnapshot';
 import { useStored, type Stored } from './useStored';
+import { useWindows } from './useWindows';
 
 export interface DayView {
   range: TargetRange;
@@ -28,10 +27,9 @@ export interface WindowView {
   range: TargetRange;
   status: WindowStatus;
   plot: GlucosePlot;
-  basisDates: DayNumber[];
+  latestLow: DayNumber | null;
   /** How many usable days came before the date. */
   usableDays: number;
-  trackRecords: { window: TrackRecord; all: TrackRecord };
 }
 
 export type { WindowName };
@@ -61,7 +59,7 @@ function useDateRecords(date: DayNumber): Stored<DateRecords | null> {
 export function useDay(date: DayNumber): Stored<DayView> {
   const { value: records, failed } = useDateRecords(date);
   const { today } = useSnapshot();
-  const time = useWallTime();
+  const windows = useWindows(records, date);
   const figures = useMemo(
     () =>
       records && {
@@ -72,34 +70,22 @@ export function useDay(date: DayNumber): Stored<DayView> {
       },
     [records, date, today],
   );
-  if (!records || !figures) return { value: null, failed };
-  return {
-    value: { ...figures, windows: windowStatusesOn(records.history, records.forecasts, date, time) },
-    failed,
-  };
+  return { value: figures && { ...figures, windows }, failed };
 }
 
 export function useWindow(date: DayNumber, window: WindowName): Stored<WindowView> {
   const { value: records, failed } = useDateRecords(date);
-  const snapshot = useSnapshot();
-  const time = useWallTime();
-  const figures = useMemo(() => {
-    if (!records) return null;
-    const { history } = records;
-    const recent = snapshot.forecasts.filter((forecast) => forecast.date > snapshot.today - HISTORY_DAYS);
-    const ofWindow = recent.filter((forecast) => forecast.window === window);
-    return {
-      range: history.rules,
-      plot: plotOver(history, windowSpan(date, window, history.rules)),
-      basisDates: basisOf(history, matchFor(history, date)?.days ?? [], window).map((lived) => lived.date),
-      usableDays: history.usableBefore(date).length,
-      trackRecords: {
-        window: trackRecordOf(snapshot.history, ofWindow),
-        all: trackRecordOf(snapshot.history, recent),
+  const status = useWindows(records, date)[WINDOWS.indexOf(window)];
+  const history = records?.history;
+  const figures = useMemo(
+    () =>
+      history && {
+        range: history.rules,
+        plot: plotOver(history, windowSpan(date, window, history.rules)),
+        latestLow: latestLowDate(history, { date, window }),
+        usableDays: history.usableBefore(date).length,
       },
-    };
-  }, [records, snapshot, date, window]);
-  if (!records || !figures) return { value: null, failed };
-  const status = windowStatusesOn(records.history, records.forecasts, date, time)[WINDOWS.indexOf(window)];
-  return { value: { ...figures, status }, failed };
+    [history, date, window],
+  );
+  return { value: figures ? { ...figures, status } : null, failed };
 }

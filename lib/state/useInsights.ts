@@ -3,10 +3,18 @@ import { visibleInsights } from '@/lib/glucose/insights/lifecycle';
 import type { Insight } from '@/lib/glucose/insights/types';
 import { useSnapshot } from './useSnapshot';
 
-export function useInsights(): { insights: Insight[]; usableDays: number } {
+export interface InsightsView {
+  /** Pinned, or not tagged "Could be chance". */
+  clear: Insight[];
+  chance: Insight[];
+  usableDays: number;
+}
+
+export function useInsights(): InsightsView {
   const { insights, history, today } = useSnapshot();
-  return useMemo(
-    () => ({ insights: visibleInsights(insights, today), usableDays: history.usableBefore(today).length }),
-    [insights, history, today],
-  );
+  return useMemo(() => {
+    const visible = visibleInsights(insights, today);
+    const clear = visible.filter(({ pinned, couldBeChance }) => pinned || !couldBeChance);
+    return { clear, chance: visible.slice(clear.length), usableDays: history.usableBefore(today).length };
+  }, [insights, history, today]);
 }

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { wallTimeAt, type WallTime } from '@/lib/glucose/calendar';
+import { momentAt, type Moment } from '@/lib/glucose/readings/latest';
 import type { Snapshot } from '@/lib/storage/snapshot';
 import { useAppState } from './store';
 
@@ -13,6 +14,13 @@ export function useSnapshot(): Snapshot {
 
 export function useWallTime(): WallTime {
   return useAppState((state) => wallTimeAt(state.now));
+}
+
+export function useMoment(): Moment {
+  const { newest } = useSnapshot().lately;
+  const now = useAppState((state) => state.now);
+  const { time, awaitedAfter } = momentAt(now, newest);
+  return useMemo(() => ({ time, awaitedAfter }), [time, awaitedAfter]);
 }
 
 /** The time of the newest reading, which today's score runs to. */

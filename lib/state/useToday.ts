@@ -1,70 +1,68 @@
 import { useMemo } from 'react';
 import type { DayNumber } from '@/lib/format/dates';
 import { toMinutes } from '@/lib/format/times';
-import { plotOver, type GlucosePlot } from '@/lib/glucose/forecast/band';
-import { calendarSpan, midnightOf, wallTimeAt, type WallTime } from '@/lib/glucose/calendar';
+import { midnightOf, wallTimeAt, type WallTime } from '@/lib/glucose/calendar';
+import { plotOver } from '@/lib/glucose/forecast/band';
+import { olderBasisOf } from '@/lib/glucose/forecast/forecast';
+import { isReportDue, type DayReport } from '@/lib/glucose/forecast/report';
+import type { WindowStatus } from '@/lib/glucose/forecast/windowStatus';
+import type { GlucosePlot } from '@/lib/glucose/plot';
 import { MIN_USABLE_DAYS } from '@/lib/glucose/readings/history';
-import { currentOutlook, type Outlook } from '@/lib/glucose/forecast/outlook';
 import { latestOf, type LatestReading } from '@/lib/glucose/readings/latest';
-import type { DayReport } from '@/lib/glucose/forecast/report';
 import type { TargetRange } from '@/lib/glucose/readings/tally';
-import { livedSpan } from '@/lib/glucose/windows';
-import { windowStatusesOn, type WindowStatus } from '@/lib/glucose/forecast/windowStatus';
+import { WINDOWS, windowSpan } from '@/lib/glucose/windows';
 import { useAppState } from './store';
 import { useSettings } from './useSettings';
 import { useSnapshot } from './useSnapshot';
+import { useWindows } from './useWindows';
 
 export interface TodayView {
   today: DayNumber;
   range: TargetRange;
   /** Set while there are too few usable days for a forecast. */
   learnedDays: number | null;
-  /** The newest usable day, when it is over a week old. */
-  staleSince: DayNumber | null;
+  olderBasis: ReturnType<typeof olderBasisOf>;
   report: DayReport | null;
   /** The minute of the day at which the report is due, until then. */
   reportDueAt: number | null;
+  reportFolded: boolean;
+  /** None while a fault keeps today's forecast from being worked out. */
   windows: WindowStatus[];
-  runningNight: WindowStatus | null;
+  /** The night that began yesterday. Until wake time it is still running. */
+  lastNight: WindowStatus;
   latest: LatestReading | null;
   score: { value: number; until: WallTime } | null;
-  plot: GlucosePlot;
-}
-
-export function useOutlook(): Outlook {
-  const { history, lately } = useSnapshot();
-  const now = useAppState((state) => state.now);
-  return useMemo(() => currentOutlook(history, lately, now), [history, lately, now]);
 }
 
 export function useToday(): TodayView {
-  const { today, history, forecasts, reports, scores, lately } = useSnapshot();
+  const snapshot = useSnapshot();
+  const { today, history, reports, scores, lately, progress } = snapshot;
   const now = useAppState((state) => state.now);
-  const reportMinute = useSettings((settings) => toMinutes(settings.reportTime));
-  const time = wallTimeAt(now);
-  const usable = history.usableBefore(today);
-  const newestUsable = usable[usable.length - 1];
-  const learning = usable.length < MIN_USABLE_DAYS;
-  const night = windowStatusesOn(history, forecasts, today - 1, time).find(({ phase }) => phase === 'now');
-  // Until wake time, and with no band to show, the day from midnight holds more than the day from waking.
-  const fromMidnight = learning || night !== undefined;
-  const plot = useMemo(
-    () => plotOver(history, fromMidnight ? calendarSpan(today) : livedSpan(today, history.rules)),
-    [history, today, fromMidnight],
-  );
+  const reportTime = useSettings((settings) => settings.reportTime);
+  const windows = useWindows(snapshot, today);
+  const usableDays = history.usableBefore(today).length;
   const latest = latestOf(lately.newest, history.rules, now);
   const score = scores.find(({ date }) => date === today)?.score ?? null;
   return {
     today,
     range: history.rules,
-    learnedDays: learning ? usable.length : null,
-    staleSince: !learning && today - newestUsable > 7 ? newestUsable : null,
+    learnedDays: usableDays < MIN_USABLE_DAYS ? usableDays : null,
+    olderBasis: olderBasisOf(history, today),
     report: reports[0] ?? null,
-    reportDueAt: time < midnightOf(today) + reportMinute ? reportMinute : null,
-    windows: windowStatusesOn(history, forecasts, today, time),
-    runningNight: night?.forecast ? night : null,
+    reportDueAt: isReportDue(wallTimeAt(now), reportTime) ? null : toMinutes(reportTime),
+    reportFolded: wallTimeAt(now) >= windowSpan(today, 'dinner', history.rules).start,
+    windows: progress.analysedOn === today ? windows : [],
+    lastNight: useWindows(snapshot, today - 1)[WINDOWS.indexOf('overnight')],
     latest,
     score: score === null || !latest ? null : { value: score, until: latest.time },
-    plot,
   };
+}
+
+/** From the start of last night to the end of today. */
+export function useTodayPlot(): { plot: GlucosePlot; range: TargetRange } {
+  const { history, today } = useSnapshot();
+  return useMemo(() => {
+    const { start } = windowSpan(today - 1, 'overnight', history.rules);
+    return { plot: plotOver(history, { start, end: midnightOf(today + 1) }), range: history.rules };
+  }, [history, today]);
 }

@@ -127,6 +127,8 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE present (id INTEGER PRIMARY KEY CHECK (id = 1), lately TEXT NOT NULL, notices TEXT NOT NULL);
 
   ALTER TABLE reports DROP settled;
+  -- Format 1 took a forecast made during its window for one made in advance.
+  UPDATE forecasts SET afterwards = 1;
 
   CREATE TABLE stale (
     what TEXT NOT NULL,

@@ -43,7 +43,7 @@ export async function loadEntries(records: Records, today: DayNumber): Promise<E
 export async function loadDate(records: Records, date: DayNumber, rules: Rules): Promise<DateRecords> {
   return {
     // The date's early hours belong to the forecast of the date before.
-    history: await records.days.historyFor(date - 1, date, rules),
+    history: await records.days.historyFor(date - 1, date, rules, date - HISTORY_DAYS),
     forecasts: await records.forecasts.between(date, date),
     reports: await records.reports.between(date, date),
   };

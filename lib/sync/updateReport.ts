@@ -17,7 +17,7 @@ export async function updateReport(records: Records, settings: Settings, now: nu
 
   const text = writeReport({
     forecasts: forecastsOn(await records.forecasts.between(date, date), date),
-    topInsight: visibleInsights(await records.insights.all(), date)[0] ?? null,
+    insights: visibleInsights(await records.insights.all(), date),
     yesterdayScore: (await records.scores.between(date - 1, date - 1))[0]?.score ?? null,
   });
   if (text.headline === stored?.headline && text.body === stored.body) return;

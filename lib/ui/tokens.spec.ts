@@ -32,6 +32,9 @@ const TEXT = {
 const SHAPES = {
   accent: ['page', 'card', 'sunken'],
   outline: ['page', 'card'],
+  barInRange: ['card'],
+  lowLine: ['card', 'bandOuter'],
+  highLine: ['card', 'bandOuter', 'bandInner'],
   weekendBar: ['card'],
   sun: ['card', 'sunSky'],
   cloud: ['card', 'cloudSky'],

@@ -30,7 +30,13 @@ const light = {
   markOnLight: '#17211F',
   markOnDark: '#FFFFFF',
 
-  bandOuter: '#DDECE8',
+  target: '#E3F5E3',
+  targetOnTrack: '#BBDFC8',
+  barInRange: '#2A9560',
+  barHigh: '#DD9410',
+  lowLine: '#B80F35',
+  highLine: '#A85600',
+  bandOuter: '#D2E5E4',
   bandInner: '#A5CDC4',
   weekendBar: '#579C8D',
   sun: '#B26E0B',
@@ -69,7 +75,13 @@ const dark: Palette = {
   scrim: 'rgba(0, 0, 0, 0.65)',
   low: '#D8274D',
   noData: '#33413E',
-  bandOuter: '#243C37',
+  target: '#1B3325',
+  targetOnTrack: '#315E45',
+  barInRange: '#63D39A',
+  barHigh: '#F6BD4F',
+  lowLine: '#FF8497',
+  highLine: '#F6BD4F',
+  bandOuter: '#2A4544',
   bandInner: '#35655B',
   weekendBar: '#3C8A79',
   sun: '#F6BD4F',
@@ -88,9 +100,9 @@ export const PALETTES = {
   darkStrong: { ...dark, ink: '#FFFFFF', inkMuted: '#D5E2DE' },
 } satisfies Record<string, Palette>;
 
-export const GAP = { hair: 2, tight: 4, small: 8, medium: 12, large: 16, wide: 24 };
+export const GAP = { hair: 2, tight: 4, snug: 6, small: 8, medium: 12, large: 16, wide: 24 };
 
-export const CORNER = { field: 16, card: 24, round: 999 };
+export const CORNER = { field: 16, tile: 18, card: 24, round: 999 };
 
 export const CONTROL_HEIGHT = 56;
 

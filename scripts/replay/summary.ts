@@ -1,10 +1,11 @@
 import { toDateKey } from '@/lib/format/dates';
-import { formatGlucoseRange } from '@/lib/format/glucose';
+import { fillGlucosePlaceholders, formatGlucoseRange } from '@/lib/format/glucose';
 import { formatPercent } from '@/lib/format/numbers';
 import { formatTimeSpan } from '@/lib/format/times';
 import { datesFrom } from '@/lib/glucose/calendar';
 import { currentOutlook, type WithheldReason } from '@/lib/glucose/forecast/outlook';
 import { forecastsOn, type WindowForecast } from '@/lib/glucose/forecast/forecast';
+import { rankWindows } from '@/lib/glucose/forecast/report';
 import { heatmapOf, type HeatBlock } from '@/lib/glucose/review/heatmap';
 import { HISTORY_DAYS } from '@/lib/glucose/readings/history';
 import { freshnessOf } from '@/lib/glucose/readings/latest';
@@ -22,6 +23,7 @@ export interface Summary {
   /** Why there is none. */
   outlookWithheld: WithheldReason | null;
   forecast: Omit<WindowForecast, 'date' | 'dayType' | 'actualTir' | 'afterwards'>[];
+  report: { headline: string | null; body: string | null; hardest: string | null; best: string | null };
   scores: ({ date: string; coverage: number; score: number | null } & Partial<Measures>)[];
   heatmap: {
     rows: { date: string; means: (number | null)[]; lowHours: number[] }[];
@@ -36,6 +38,8 @@ export function summarise(snapshot: Snapshot, now: number): Summary {
   const { newest } = lately;
   const { withheld = null } = currentOutlook(history, lately, now);
   const { rows, hardest, best } = heatmapOf(history, today, 14);
+  const ranked = rankWindows(forecastsOn(forecasts, today));
+  const [report] = snapshot.reports;
   const brief = (block: HeatBlock | null): Block => block && { hour: block.hour, tir: block.tir };
   return {
     usableDays: history.usableBefore(today).length,
@@ -47,6 +51,12 @@ export function summarise(snapshot: Snapshot, now: number): Summary {
     forecast: forecastsOn(forecasts, today).map(
       ({ date, dayType, actualTir, afterwards, ...figures }) => figures,
     ),
+    report: {
+      headline: report?.headline ?? null,
+      body: report ? fillGlucosePlaceholders(report.body, 'mgdl') : null,
+      hardest: ranked.hardest?.window ?? null,
+      best: ranked.best?.window ?? null,
+    },
     scores: datesFrom(today - HISTORY_DAYS, today - 1).map((date) => {
       const { coverage = 0, score = null, tir, tbr, cv } = scores.find((day) => day.date === date) ?? {};
       return { date: toDateKey(date), coverage, score, ...(score !== null && { tir, tbr, cv }) };

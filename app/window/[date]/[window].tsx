@@ -1,43 +1,49 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ChartCard } from '@/components/charts/ChartCard';
-import { BasisCard } from '@/components/forecast/BasisCard';
+import { Card } from '@/components/common/Card';
+import { useFormats } from '@/components/common/formats';
+import { SectionHead } from '@/components/common/Section';
+import { Note } from '@/components/common/Txt';
+import { WindowMethod } from '@/components/forecast/WindowMethod';
 import { ForecastSummary } from '@/components/forecast/ForecastSummary';
 import { NoForecast } from '@/components/forecast/NoForecast';
 import { OutcomeTable } from '@/components/forecast/OutcomeTable';
-import { OutlookCard } from '@/components/forecast/OutlookCard';
-import { TrackRecordCard } from '@/components/forecast/TrackRecordCard';
-import { chartTitle, windowName } from '@/components/forecast/wording';
+import { WindowLows } from '@/components/forecast/WindowLows';
+import { windowName } from '@/components/forecast/wording';
+import { LowRow } from '@/components/lows/EventRow';
 import { MissingPage, Pending, SubPage } from '@/components/shell/SubPage';
 import { formatPastDate, type DayNumber } from '@/lib/format/dates';
 import { parseWindow, useRouteDate, useWindow, type WindowName } from '@/lib/state/useDate';
-import { useSnapshot } from '@/lib/state/useSnapshot';
-import { useOutlook } from '@/lib/state/useToday';
+import { useSnapshot, useWallTime } from '@/lib/state/useSnapshot';
 
 function WindowDetail({ date, window }: { date: DayNumber; window: WindowName }): ReactElement {
   const { value: view, failed } = useWindow(date, window);
-  const outlook = useOutlook();
-  const forecast = view?.status.forecast;
+  const { today } = useSnapshot();
+  const now = useWallTime();
+  const formats = useFormats();
+  if (!view) return <Pending failed={failed} />;
+  const { status, plot, range, latestLow } = view;
+  const { forecast, span, lows } = status;
+  const isOver = status.phase === 'passed' || status.phase === 'awaited';
   return (
-    <SubPage title={`${windowName(window)}, ${formatPastDate(date, useSnapshot().today)}`}>
-      {view ? (
-        <>
-          {forecast ? (
-            <ForecastSummary forecast={forecast} span={view.status.span} />
-          ) : (
-            <NoForecast {...view} />
-          )}
-          {outlook?.date === date && outlook.window === window && <OutlookCard detailed outlook={outlook} />}
-          <ChartCard title={chartTitle(view.plot)} plot={view.plot} range={view.range}>
-            <OutcomeTable status={view.status} />
-          </ChartCard>
-          {forecast && <BasisCard forecast={forecast} dates={view.basisDates} />}
-          {forecast && <TrackRecordCard window={window} records={view.trackRecords} />}
-        </>
-      ) : (
-        <Pending failed={failed} />
+    <>
+      <Note>{`${formatPastDate(date, today)}${status.phase === 'asleep' ? '' : `, ${formats.span(span)}`}`}</Note>
+      {(isOver || lows.length > 0) && (
+        <Card>
+          <SectionHead title={status.phase === 'passed' ? 'How it went' : 'So far'} />
+          {lows.map((low) => (
+            <LowRow key={low.slots[0].index} low={low} />
+          ))}
+          <OutcomeTable status={status} />
+        </Card>
       )}
-    </SubPage>
+      {isOver && <ChartCard plot={plot} range={range} />}
+      {forecast ? <ForecastSummary status={status} forecast={forecast} /> : <NoForecast {...view} />}
+      {!isOver && <ChartCard plot={plot} range={range} now={now} />}
+      {forecast && <WindowLows forecast={forecast} latest={latestLow} />}
+      {forecast && <WindowMethod forecast={forecast} />}
+    </>
   );
 }
 
@@ -45,5 +51,10 @@ export default function WindowRoute(): ReactElement {
   const params = useLocalSearchParams<{ date: string; window: string }>();
   const date = useRouteDate(params.date);
   const window = parseWindow(params.window);
-  return date === null || !window ? <MissingPage /> : <WindowDetail key={date} date={date} window={window} />;
+  if (date === null || !window) return <MissingPage />;
+  return (
+    <SubPage title={windowName(window)}>
+      <WindowDetail key={date} date={date} window={window} />
+    </SubPage>
+  );
 }

@@ -34,3 +34,16 @@ it('has no band before there is a forecast', () => {
     ).band,
   ).toEqual([]);
 });
+
+it('reads one time: the usual range, the days with a low in that hour, and the actual value', () => {
+  const valueAt = ({ ago, minute }) =>
+    ago > 0 && ago <= 3 && minute >= 1065 && minute < 1080 ? 60 : 100 + ago;
+  const { readAt } = plotOver(historyOf(7, valueAt, { untilHour: 18 }), DINNER);
+  expect(readAt(wall(TODAY, 17, 15))).toMatchObject({
+    usual: { p25: 102, p75: 106 },
+    lowDays: 3,
+    days: 7,
+    actual: 100,
+  });
+  expect(readAt(wall(TODAY, 18))).toMatchObject({ lowDays: 0, days: 7, actual: null });
+});

@@ -6,7 +6,7 @@ import { MIN_USABLE_DAYS, type History } from '@/lib/glucose/readings/history';
 import { PLAUSIBLE_MGDL } from '@/lib/glucose/readings/samples';
 import { SLOT_MINUTES } from '@/lib/glucose/readings/slots';
 import { SPIKE_MGDL } from '@/lib/glucose/readings/tally';
-import { Pool } from './pool';
+import { Pool } from '@/lib/glucose/pool';
 
 export interface Projection {
   p25: number;

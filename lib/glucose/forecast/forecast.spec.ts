@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { historyOf, isWeekend, TODAY, wall } from '@/tests/support/fixtures';
 import { weekdayOf } from '@/lib/glucose/calendar';
-import { forecastFor, hasLowsMarker, keepProvenance, spikeRiskOf } from './forecast';
+import { forecastFor, hasLowsMarker, keepProvenance, olderBasisOf, spikeRiskOf } from './forecast';
 import { matchFor } from './matching';
 import { trackRecordOf } from './trackRecord';
 import { windowStatusesOn } from './windowStatus';
@@ -33,6 +33,29 @@ describe('matching days', () => {
     expect(withWeekendsAt(136)).toMatchObject({ kind: 'weekday', days: { length: 10 } });
   });
 
+  it('needs 12 shared hours of at least 6 slots to call two days of the week similar', () => {
+    // Five slots an hour keep a day usable, but give that hour no mean.
+    const kindWith = (thinHours) =>
+      matchFor(
+        historyOf(7, ({ date, hour, minute }) => {
+          const isThin = isWeekend(date) ? hour < thinHours : hour >= 18;
+          return isThin && minute % 60 >= 25 ? null : 120;
+        }),
+        TODAY,
+      ).kind;
+    expect([6, 7].map(kindWith)).toEqual(['similarDay', 'weekday']);
+  });
+
+  it('rests on older days while half or more are over 37 days old', () => {
+    const withNewDays = (count) =>
+      olderBasisOf(
+        historyOf(41, ({ ago }) => (ago <= count || ago >= 37 ? 120 : null)),
+        TODAY,
+      );
+    expect([3, 4].map(withNewDays)).toEqual([{ days: 4, of: 8, upTo: TODAY - 38 }, null]);
+    expect(withNewDays(1)).toBeNull();
+  });
+
   it('reaches past gaps for the last 30 usable days', () => {
     const history = historyOf(60, ({ ago }) => (ago <= 20 ? null : 120));
     expect(history.usableBefore(TODAY)).toEqual(Array.from({ length: 30 }, (_, i) => TODAY - 50 + i));
@@ -61,7 +84,7 @@ describe('figures', () => {
   });
 
   it('rates exactly 20% and exactly 50% as medium', () => {
-    expect([0, 3, 4, 10, 11].map((days) => spikeRiskOf(days, 20))).toEqual([
+    expect([0, 3, 4, 10, 11].map((days) => spikeRiskOf(days / 20))).toEqual([
       'low',
       'low',
       'medium',
@@ -74,6 +97,18 @@ describe('figures', () => {
     expect([3, 4].map((lowDays) => hasLowsMarker({ lowDays, basisDays: 20 }))).toEqual([false, true]);
   });
 
+  it('counts the days with a spike, and those with a low', () => {
+    const history = historyOf(10, ({ ago, minute }) =>
+      minute < 720 || minute >= 735 ? 120 : ago <= 3 ? 60 : ago <= 5 ? 251 : 250,
+    );
+    expect(forecastOf(history, 'lunch')).toMatchObject({
+      lowDays: 3,
+      spikeDays: 2,
+      basisDays: 10,
+      spikeRisk: 'medium',
+    });
+  });
+
   it('gives a night the early hours of the next date, usable or not', () => {
     const history = historyOf(7, ({ ago }) => (ago === 0 ? 300 : 120), { untilHour: 3 });
     expect(forecastOf(history, 'overnight')).toMatchObject({ spikeDays: 1, basisDays: 7 });
@@ -83,7 +118,9 @@ describe('figures', () => {
     const history = historyOf(7, ({ hour }) => (hour >= 14 && hour < 17 ? null : 120), {
       wakeWeekday: '11:30',
     });
-    const statuses = windowStatusesOn(history, forecastFor(history, TODAY, 0), TODAY, wall(TODAY, 12));
+    const statuses = windowStatusesOn({ history, forecasts: forecastFor(history, TODAY, 0) }, TODAY, {
+      time: wall(TODAY, 12),
+    });
     expect(statuses.map(({ phase, forecast }) => [phase, forecast !== null])).toEqual([
       ['asleep', false],
       ['now', true],
@@ -101,41 +138,43 @@ describe('figures', () => {
     expect([actual(26, 13.9), actual(26, 14), actual(25, 14)]).toEqual([null, 1, null]);
   });
 
-  it('calls a forecast worked out afterwards only if it was new or changed after its window', () => {
+  it('calls a forecast worked out afterwards only if it was new or changed once its window had begun', () => {
     const history = historyOf(7, () => 120);
     const inTime = forecastOf(history, 'lunch');
-    const late = forecastOf(history, 'lunch', wall(TODAY, 15));
+    const late = forecastOf(history, 'lunch', wall(TODAY, 11));
     const stored = [[inTime], [{ ...inTime, p75: 121 }], []];
     expect(stored.map((old) => keepProvenance(late, old).afterwards)).toEqual([false, true, true]);
   });
 });
 
 describe('track record', () => {
-  const recordOver = (days) => {
-    const history = historyOf(days, ({ date, minute }) =>
-      weekdayOf(date) === 2 && minute === 720 ? 260 : 120,
-    );
+  const recordOver = (days, awaitedAfter = Infinity) => {
+    const valueAt = ({ date, minute }) =>
+      weekdayOf(date) === 2 && minute === 720
+        ? 260
+        : weekdayOf(date) < 2 && minute >= 750 && minute < 765
+          ? 60
+          : 120;
+    const history = historyOf(days, valueAt);
     const lunches = Array.from({ length: days }, (_, i) =>
-      forecastFor(history, TODAY - 1 - i, wall(TODAY, 0)),
+      forecastFor(history, TODAY - 1 - i, wall(TODAY - 2, 10)),
     )
       .flat()
       .filter(({ window }) => window === 'lunch');
-    return trackRecordOf(history, lunches);
+    return trackRecordOf(history, lunches, { time: wall(TODAY, 0), awaitedAfter });
   };
 
-  it('claims nothing from six windows', () => {
-    expect(recordOver(13)).toEqual({ windows: 6, afterwards: 6, results: null });
+  it('claims nothing from six windows, and judges none whose readings are on their way', () => {
+    expect(recordOver(13)).toEqual({ windows: 6, inAdvance: 2, results: null });
+    expect(recordOver(14, wall(TODAY - 1, 13, 55)).windows).toBe(6);
   });
 
-  it('counts readings in the band, and spikes by risk', () => {
+  it('counts spikes by risk, lows by marker, and time against the expected range', () => {
+    const none = { hits: 0, of: 0 };
     expect(recordOver(14).results).toEqual({
-      slots: 7 * 36,
-      slotsInBand: 7 * 36 - 1,
-      byRisk: [
-        { risk: 'low', windows: 7, spiked: 1 },
-        { risk: 'medium', windows: 0, spiked: null },
-        { risk: 'high', windows: 0, spiked: null },
-      ],
+      spikes: { low: { hits: 1, of: 7 }, medium: none, high: none },
+      lows: { marked: { hits: 2, of: 7 }, unmarked: none },
+      range: { below: 6 / 252, within: 245 / 252, above: 1 / 252 },
     });
   });
 });

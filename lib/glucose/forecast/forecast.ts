@@ -1,8 +1,9 @@
 import type { DayNumber } from '@/lib/format/dates';
 import type { WallTime } from '@/lib/glucose/calendar';
-import type { History, LivedWindow } from '@/lib/glucose/readings/history';
-import { matchFor, type MatchKind } from './matching';
-import { Pool, weightOf } from './pool';
+import { MIN_USABLE_DAYS, type History, type LivedWindow } from '@/lib/glucose/readings/history';
+import { atLeast } from '@/lib/glucose/statistics';
+import { matchFor, weightOf, type MatchKind } from './matching';
+import { Pool } from '@/lib/glucose/pool';
 import { coversSpan } from '@/lib/glucose/readings/slots';
 import { isAsleep, WINDOWS, windowSpan, type DatedWindow, type WindowName } from '@/lib/glucose/windows';
 
@@ -23,21 +24,38 @@ export interface WindowForecast extends Estimate, DatedWindow {
   spikeRisk: SpikeRisk;
   dayType: MatchKind;
   actualTir: number | null;
-  /** These figures were first worked out after the window had ended, though from earlier days alone. */
+  /** These figures were first worked out after the window had begun, though from earlier days alone. */
   afterwards: boolean;
 }
 
-export function spikeRiskOf(spikeDays: number, basisDays: number): SpikeRisk {
-  if (spikeDays * 5 < basisDays) return 'low';
-  return spikeDays * 2 <= basisDays ? 'medium' : 'high';
+/** Shares of days: medium risk runs from one to the other, both included. */
+export const MEDIUM_RISK = { from: 0.2, to: 0.5 };
+export const LOWS_MARKER_SHARE = 0.2;
+const MIN_SETTLED_DAYS = 4;
+const OLD_AFTER_DAYS = 37;
+
+export function spikeRiskOf(share: number): SpikeRisk {
+  if (!atLeast(share, MEDIUM_RISK.from)) return 'low';
+  return atLeast(MEDIUM_RISK.to, share) ? 'medium' : 'high';
 }
 
 export function hasLowsMarker({ lowDays, basisDays }: Estimate): boolean {
-  return lowDays * 5 >= basisDays;
+  return atLeast(lowDays / basisDays, LOWS_MARKER_SHARE);
 }
 
 export function isEarlyEstimate({ basisDays }: Estimate): boolean {
-  return basisDays < 4;
+  return basisDays < MIN_SETTLED_DAYS;
+}
+
+/** Set while half or more of the days behind a date's forecast are old. */
+export function olderBasisOf(
+  history: History,
+  date: DayNumber,
+): { days: number; of: number; upTo: DayNumber } | null {
+  const usable = history.usableBefore(date);
+  const old = usable.filter((day) => date - day > OLD_AFTER_DAYS);
+  const rests = usable.length >= MIN_USABLE_DAYS && old.length * 2 >= usable.length;
+  return rests ? { days: old.length, of: usable.length, upTo: old[old.length - 1] } : null;
 }
 
 /** This window on each of the days that has any slot in it. */
@@ -84,10 +102,10 @@ export function forecastFor(history: History, date: DayNumber, now: WallTime): W
         date,
         window,
         ...estimate,
-        spikeRisk: spikeRiskOf(estimate.spikeDays, estimate.basisDays),
+        spikeRisk: spikeRiskOf(estimate.spikeDays / estimate.basisDays),
         dayType: match.kind,
         actualTir: actualTirOf(history.windowsOn(date)[window], now),
-        afterwards: now >= span.end,
+        afterwards: now >= span.start,
       },
     ];
   });
@@ -108,7 +126,7 @@ export function forecastsOn(forecasts: readonly WindowForecast[], date: DayNumbe
 /** A forecast that was there in time stays so, unless a recomputation changes what it said. */
 export function keepProvenance(fresh: WindowForecast, stored: readonly WindowForecast[]): WindowForecast {
   const old = findForecast(stored, fresh);
-  const said = ['p25', 'p75', 'tirEstimate', 'spikeRisk'] as const;
+  const said = ['p25', 'p75', 'tirEstimate', 'spikeRisk', 'lowDays'] as const;
   const stands = old && !old.afterwards && said.every((figure) => old[figure] === fresh[figure]);
   return stands ? { ...fresh, afterwards: false } : fresh;
 }

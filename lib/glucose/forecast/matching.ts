@@ -65,6 +65,13 @@ export function matchFor(history: History, date: DayNumber): Match | null {
   return { kind: days.some((day) => dayTypeOf(day) !== type) ? 'similarDay' : type, days };
 }
 
+export const DOUBLE_WEIGHT_DAYS = 7;
+
+/** The calendar days just before a date count double. */
+export function weightOf(day: DayNumber, forDate: DayNumber): number {
+  return forDate - day <= DOUBLE_WEIGHT_DAYS ? 2 : 1;
+}
+
 /** What to call matching days in a sentence, in the singular. */
 export const MATCH_NOUNS: Record<MatchKind, string> = {
   weekday: 'weekday',

@@ -1,14 +1,13 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { glucosePlaceholder } from '@/lib/format/glucose';
-import { formatPercent, plural } from '@/lib/format/numbers';
+import { formatPercent, outOf } from '@/lib/format/numbers';
 import { capitalise, decapitalise } from '@/lib/format/words';
 import { DAY_MINUTES, toMinutes } from '@/lib/format/times';
 import type { DayType, WallTime } from '@/lib/glucose/calendar';
-import { hasLowsMarker, type WindowForecast } from './forecast';
+import { hasLowsMarker, SPIKE_RISKS, type WindowForecast } from './forecast';
 import { MIN_USABLE_DAYS } from '@/lib/glucose/readings/history';
 import type { Finding } from '@/lib/glucose/insights/types';
-import { MATCH_NOUNS } from './matching';
-import { greatest } from '@/lib/glucose/statistics';
+import { atLeast, greatest } from '@/lib/glucose/statistics';
 import { SPIKE_MGDL } from '@/lib/glucose/readings/tally';
 import { WINDOW_WORDS } from '@/lib/glucose/windows';
 
@@ -28,7 +27,8 @@ export function isReportDue(time: WallTime, reportTime: string): boolean {
 
 export interface ReportFacts {
   forecasts: readonly WindowForecast[];
-  topInsight: Pick<Finding, 'title' | 'couldBeChance'> | null;
+  /** Those that show, in their order. */
+  insights: readonly Pick<Finding, 'title' | 'couldBeChance'>[];
   yesterdayScore: number | null;
 }
 
@@ -37,77 +37,94 @@ type ReportText = Pick<DayReport, 'headline' | 'body'>;
 /** The consensus goal for time in range. No window below it is called calm. */
 const CALM_TIR = 0.7;
 
-const SPIKE = glucosePlaceholder(SPIKE_MGDL);
+const MIN_BEST_TIR = 0.5;
 
-function outOfBasis(days: number, { basisDays, dayType }: WindowForecast): string {
-  return `${days} of ${plural(basisDays, MATCH_NOUNS[dayType])}`;
-}
+/** Two windows' time in range must differ by this much for one to be called better. */
+const CLEAR_GAP = 0.1;
 
-function sentence(...clauses: (string | null)[]): string | null {
-  const text = clauses.filter(Boolean).join(', and ');
-  return text ? `${capitalise(text)}.` : null;
-}
+const MAX_SENTENCES = 3;
 
-function hardestClause(hardest: WindowForecast, subject: string): string {
-  if (hardest.spikeDays > 0)
-    return `${subject} went above ${SPIKE} on ${outOfBasis(hardest.spikeDays, hardest)}`;
-  const days = plural(hardest.basisDays, MATCH_NOUNS[hardest.dayType]);
-  return `${subject} was ${formatPercent(hardest.tirEstimate)} in range over ${days}`;
-}
-
-function lowsClause(marked: readonly WindowForecast[]): string | null {
-  const most = greatest(marked, ({ lowDays, basisDays }) => lowDays / basisDays);
-  if (!most) return null;
-  const when = `${marked.length > 1 ? 'most often ' : ''}${WINDOW_WORDS[most.window].during}`;
-  return `lows came ${when}, on ${most.lowDays} of ${plural(most.basisDays, 'day')}`;
-}
-
-function closingSentence({ topInsight, yesterdayScore }: ReportFacts): string | null {
-  const lead = topInsight?.couldBeChance ? 'one pattern may be just chance' : 'one pattern stands out';
-  return sentence(
-    yesterdayScore === null ? null : `yesterday scored ${yesterdayScore}`,
-    topInsight && `${lead}: ${decapitalise(topInsight.title)}`,
-  );
-}
-
-function forecastText(forecasts: readonly WindowForecast[]): {
-  headline: string;
-  sentences: (string | null)[];
+export function rankWindows(forecasts: readonly WindowForecast[]): {
+  hardest?: WindowForecast;
+  best?: WindowForecast;
 } {
-  const [hardest, ...others] = [...forecasts].sort(
-    (a, b) => b.spikeDays / b.basisDays - a.spikeDays / a.basisDays || a.tirEstimate - b.tirEstimate,
+  // A step in risk outweighs any difference in time in range.
+  const hardest = greatest(
+    forecasts,
+    ({ spikeRisk, tirEstimate }) => 2 * SPIKE_RISKS.indexOf(spikeRisk) - tirEstimate,
   );
-  const marked = forecasts.filter(hasLowsMarker);
-  const best = greatest(
-    others.filter((other) => !hasLowsMarker(other)),
-    ({ tirEstimate }) => tirEstimate,
+  const least = Math.max(MIN_BEST_TIR, (hardest?.tirEstimate ?? 0) + CLEAR_GAP);
+  const good = forecasts.filter(
+    (one) => one.spikeRisk !== 'high' && !hasLowsMarker(one) && atLeast(one.tirEstimate, least),
   );
-  const bestClause = best && `${best.window} looks ${best.tirEstimate >= CALM_TIR ? 'calmest' : 'best'}`;
-  const second = sentence([bestClause, lowsClause(marked)].filter(Boolean).join(', while '));
-  const quiet = forecasts.every(
-    ({ spikeRisk, tirEstimate }) => spikeRisk === 'low' && tirEstimate >= CALM_TIR,
-  );
-  if (!quiet) {
-    const headline = `${WINDOW_WORDS[hardest.window].name} looks hardest today`;
-    return { headline, sentences: [sentence(hardestClause(hardest, 'it')), second] };
+  return { hardest, best: greatest(good, ({ tirEstimate }) => tirEstimate) };
+}
+
+function daysOf(count: number, { basisDays, window }: WindowForecast): string {
+  return outOf(count, basisDays, WINDOW_WORDS[window].counted);
+}
+
+/** What to say of the hardest window: `evidence` follows its headline, and `alone` stands under another. */
+function hardestWords(
+  hardest: WindowForecast,
+  forecasts: readonly WindowForecast[],
+): Record<'headline' | 'evidence' | 'alone', string> {
+  const { window, spikeDays, spikeRisk, tirEstimate } = hardest;
+  const { name } = WINDOW_WORDS[window];
+  const spikes = `went above ${glucosePlaceholder(SPIKE_MGDL)} on ${daysOf(spikeDays, hardest)}`;
+  if (forecasts.some((other) => atLeast(tirEstimate - other.tirEstimate, CLEAR_GAP))) {
+    return { headline: `${name} may spike today`, evidence: `it ${spikes}`, alone: `${window} ${spikes}` };
   }
-  const first = forecasts.some(({ spikeDays }) => spikeDays > 0)
-    ? hardestClause(hardest, `spikes were rare: even ${hardest.window}`)
-    : `no part of the day went above ${SPIKE} on days like this`;
+  if (spikeRisk === 'low' && atLeast(tirEstimate, CALM_TIR)) {
+    const headline = forecasts.some(hasLowsMarker)
+      ? 'Few spikes, but some lows'
+      : 'Days like today are usually calm';
+    return {
+      headline,
+      evidence: `even ${window} is usually ${formatPercent(tirEstimate)} in range`,
+      alone: 'spikes are rare',
+    };
+  }
+  const figure = spikeRisk === 'low' ? `is usually ${formatPercent(tirEstimate)} in range` : spikes;
   return {
-    headline: marked.length > 0 ? 'Few spikes, but some lows on days like this' : 'Today looks calm',
-    sentences: [sentence(first), second],
+    headline: `${name} looks hardest today`,
+    evidence: `it ${figure}`,
+    alone: `${window} looks hardest`,
   };
 }
 
-/** A headline and two or three sentences. */
-export function writeReport(facts: ReportFacts): ReportText {
-  const learning = {
-    headline: 'Still getting to know your days',
-    sentences: [`The forecast starts after ${MIN_USABLE_DAYS} full days of readings.`],
-  };
-  const { headline, sentences } = facts.forecasts.length > 0 ? forecastText(facts.forecasts) : learning;
-  const body = [...sentences, closingSentence(facts)].filter(Boolean);
-  if (body.length < 2) body.push('Yesterday had too few readings for a score.');
-  return { headline, body: body.join(' ') };
+function forecastWords(forecasts: readonly WindowForecast[]): {
+  headline: string;
+  clauses: (string | undefined)[];
+} {
+  const { hardest, best } = rankWindows(forecasts);
+  if (!hardest) {
+    return {
+      headline: 'Still getting to know your days',
+      clauses: [`the forecast starts after ${MIN_USABLE_DAYS} full days of readings`],
+    };
+  }
+  const { headline, evidence, alone } = hardestWords(hardest, forecasts);
+  const lowest = greatest(forecasts.filter(hasLowsMarker), ({ lowDays, basisDays }) => lowDays / basisDays);
+  const during = lowest && WINDOW_WORDS[lowest.window].during;
+  const lows = lowest && `lows came ${during} on ${daysOf(lowest.lowDays, lowest)}`;
+  const bestClause = best && `${best.window} looks best`;
+  return lowest && lowest.lowDays * 2 >= lowest.basisDays
+    ? { headline: `Lows are common ${during}`, clauses: [lows, alone, bestClause] }
+    : { headline, clauses: [evidence, lows, bestClause] };
+}
+
+/** A headline and two or three sentences. Past three clauses, neighbours pair up from the end. */
+export function writeReport({ forecasts, insights, yesterdayScore }: ReportFacts): ReportText {
+  const { headline, clauses } = forecastWords(forecasts);
+  const insight = insights.find(({ couldBeChance }) => !couldBeChance);
+  const parts = [
+    ...clauses,
+    yesterdayScore === null ? undefined : `yesterday scored ${yesterdayScore}`,
+    insight && decapitalise(insight.title),
+  ].filter((part) => part !== undefined);
+  if (parts.length < 2) parts.push('yesterday has too few readings for a score');
+  for (let at = parts.length - 2; parts.length > MAX_SENTENCES; at -= 2)
+    parts.splice(at, 2, `${parts[at]}; ${parts[at + 1]}`);
+  return { headline, body: parts.map((part) => `${capitalise(part)}.`).join(' ') };
 }

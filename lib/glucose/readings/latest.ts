@@ -51,6 +51,20 @@ export function freshnessOf(newest: Reading | null, now: number): Freshness {
   return delay > 0 ? 'delayed' : 'old';
 }
 
+export interface Moment {
+  time: WallTime;
+  /** Readings later than this are still on their way. Once the feed has stopped, none are. */
+  awaitedAfter: WallTime;
+}
+
+export function momentAt(now: number, newest: Reading | null): Moment {
+  const isFlowing = newest && freshnessOf(newest, now) !== 'stopped';
+  return {
+    time: wallTimeAt(now),
+    awaitedAfter: isFlowing ? wallTimeAt(newest.epochMs, newest.offsetMinutes) : Infinity,
+  };
+}
+
 export interface LatestReading {
   valueMgdl: number;
   level: Level;

@@ -6,9 +6,10 @@ export const SERIOUS_LOW_MGDL = 54;
 
 /** A low starts, and ends, with 15 minutes on that side of the limit. */
 export const SLOTS_IN_A_LOW = 3;
+export const LOW_MINUTES = SLOTS_IN_A_LOW * SLOT_MINUTES;
 
 /** A slot can turn those this long before it into a low. */
-export const LOW_REACH_MINUTES = (SLOTS_IN_A_LOW - 1) * SLOT_MINUTES;
+export const LOW_REACH_MINUTES = LOW_MINUTES - SLOT_MINUTES;
 
 export interface Low {
   start: WallTime;

@@ -1,11 +1,5 @@
-import type { DayNumber } from '@/lib/format/dates';
 import { TOLERANCE } from '@/lib/format/numbers';
 import type { Slot } from '@/lib/glucose/readings/slots';
-
-/** The 7 calendar days before a date count double. */
-export function weightOf(day: DayNumber, forDate: DayNumber): number {
-  return forDate - day <= 7 ? 2 : 1;
-}
 
 /** Weighted whole-mg/dL values, kept as a histogram so that percentiles need no sort. */
 export class Pool {

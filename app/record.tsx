@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { TrackRecordCards } from '@/components/forecast/TrackRecordCards';
+import { SubPage } from '@/components/shell/SubPage';
+import { useTrackRecord } from '@/lib/state/useWindows';
+
+export default function TrackRecordPage(): ReactElement {
+  return (
+    <SubPage title="Track record">
+      <TrackRecordCards record={useTrackRecord()} />
+    </SubPage>
+  );
+}
