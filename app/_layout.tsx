@@ -7,6 +7,7 @@ import { STORE_NAMES, wordingFor } from '@/components/health/wording';
 import { DeleteAll } from '@/components/settings/DeleteAll';
 import { CentredPage } from '@/components/shell/CentredPage';
 import { Shell } from '@/components/shell/Shell';
+import { useStackOptions } from '@/components/shell/SubPage';
 import { Toast } from '@/components/shell/Toast';
 import { launch, runApp } from '@/lib/state/lifecycle';
 import { deleteAllData } from '@/lib/state/settingsActions';
@@ -14,12 +15,12 @@ import { hideToast, useAppState } from '@/lib/state/store';
 import { storeKind, useSyncProblem } from '@/lib/state/useProblems';
 import { useSettings } from '@/lib/state/useSettings';
 import { useFontsReady } from '@/lib/ui/fonts';
-import { useLook } from '@/lib/ui/look';
 
 void SplashScreen.preventAutoHideAsync();
 
 const BEHIND_SETUP = [
-  '(tabs)',
+  'figures',
+  'lows',
   'settings',
   'sources',
   'record',
@@ -30,21 +31,25 @@ const BEHIND_SETUP = [
   'insight/[id]',
 ];
 
+const NO_HEADER = { headerShown: false };
+
 /** The stored stage decides which screens exist, so a launch resumes wherever the user left off. */
 function Routes(): ReactElement {
   const stage = useSettings((settings) => settings.setupStage);
-  const contentStyle = { backgroundColor: useLook().palette.page };
+
   const importing = stage === 'import' || stage === 'access';
   const setupScreens = { welcome: stage === 'welcome', setup: stage === 'preferences', importing };
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle }}>
+    <Stack screenOptions={useStackOptions()}>
       <Stack.Protected guard={stage === 'done'}>
+        <Stack.Screen name="(tabs)" options={NO_HEADER} />
         {BEHIND_SETUP.map((name) => (
           <Stack.Screen key={name} name={name} />
         ))}
         <Stack.Screen
           name="questions"
           options={{
+            ...NO_HEADER,
             presentation: 'transparentModal',
             animation: 'fade',
             contentStyle: { backgroundColor: 'transparent' },
@@ -53,7 +58,7 @@ function Routes(): ReactElement {
       </Stack.Protected>
       {Object.entries(setupScreens).map(([name, shown]) => (
         <Stack.Protected key={name} guard={shown}>
-          <Stack.Screen name={name} />
+          <Stack.Screen name={name} options={NO_HEADER} />
         </Stack.Protected>
       ))}
       <Stack.Protected guard={stage === 'done' || importing}>

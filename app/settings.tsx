@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PillButton } from '@/components/common/buttons';
-import { Card } from '@/components/common/Card';
-import { Divider } from '@/components/common/layout';
+import { Card, ListCard } from '@/components/common/Card';
 import { LinkRow, ToggleRow } from '@/components/common/rows';
 import { Section } from '@/components/common/Section';
 import { Note } from '@/components/common/Txt';
@@ -24,9 +23,6 @@ import { useDataSummary } from '@/lib/state/useDataSummary';
 import { usePreferences } from '@/lib/state/usePreferences';
 import { storeKind, useSyncProblem } from '@/lib/state/useProblems';
 import { useSettings } from '@/lib/state/useSettings';
-import { GAP } from '@/lib/ui/tokens';
-
-const LIST_CARD = { paddingVertical: GAP.small, gap: 0 };
 
 export default function Settings(): ReactElement {
   const settings = useSettings((settings) => settings);
@@ -48,13 +44,13 @@ export default function Settings(): ReactElement {
         onOpenSettings={openSystemSettings}
       />
       <Section title="Display">
-        <Card style={LIST_CARD}>
+        <ListCard>
           <ToggleRow
             label="Larger, stronger text"
             value={settings.largerText}
             onChange={(largerText) => changeView({ largerText })}
           />
-        </Card>
+        </ListCard>
       </Section>
       {totals && (
         <Section title="Sources">
@@ -70,15 +66,12 @@ export default function Settings(): ReactElement {
         </Card>
       </Section>
       <Section title="About">
-        <Card style={LIST_CARD}>
+        <ListCard>
           <LinkRow icon="help-circle-outline" label="Getting readings in" onPress={openHelp} />
-          <Divider />
           <LinkRow icon="mail-outline" label="Feedback" onPress={() => router.push('/feedback')} />
-          <Divider />
           <LinkRow icon="lock-closed-outline" label="Privacy" onPress={openPrivacy} />
-          <Divider />
           <LinkRow icon="document-text-outline" label="Disclaimer" onPress={() => router.push('/notice')} />
-        </Card>
+        </ListCard>
         <Note centred>
           {name} {version}
         </Note>

@@ -1,7 +1,7 @@
 import { router, useIsFocused } from 'expo-router';
-import { Tabs } from 'expo-router/js-tabs';
+
 import { useEffect, type ReactElement } from 'react';
-import { TabBar, TABS } from '@/components/shell/TabBar';
+import { MainTabs } from '@/components/shell/MainTabs';
 import { onNotificationTap } from '@/lib/state/device';
 import { useQuestions } from '@/lib/state/useQuestions';
 
@@ -20,15 +20,11 @@ function QuestionsPrompt(): null {
   return null;
 }
 
-export default function TabsLayout(): ReactElement {
+export default function TabsWithPrompt(): ReactElement {
   useEffect(() => onNotificationTap(openTopic), []);
   return (
     <>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-        {Object.entries(TABS).map(([name, { title }]) => (
-          <Tabs.Screen key={name} name={name} options={{ title }} />
-        ))}
-      </Tabs>
+      <MainTabs />
       <QuestionsPrompt />
     </>
   );

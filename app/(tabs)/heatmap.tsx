@@ -6,21 +6,32 @@ import { CellPanel } from '@/components/heatmap/CellPanel';
 import { Grid } from '@/components/heatmap/Grid';
 import { useCellPicker } from '@/components/heatmap/useCellPicker';
 import { SPAN_OPTIONS } from '@/components/heatmap/wording';
+import { PeriodSummary } from '@/components/periods/PeriodSummary';
 import { Page } from '@/components/shell/Page';
 import { PageTitle } from '@/components/shell/PageTitle';
+import { useKeptInView } from '@/components/shell/useKeptInView';
 import { usePullToSync } from '@/components/shell/usePullToSync';
 import { changeView } from '@/lib/state/settingsActions';
 import { refresh } from '@/lib/state/syncActions';
 import { useHeatmap } from '@/lib/state/useHeatmap';
+import { usePeriods } from '@/lib/state/usePeriods';
 import { useSyncProblem } from '@/lib/state/useProblems';
 
 export default function Heatmap(): ReactElement {
-  const { heatmap, days, range } = useHeatmap();
-  const picker = useCellPicker(heatmap.rows);
+  const { rows, blocks, days } = useHeatmap();
+  const periods = usePeriods();
+  const picker = useCellPicker(rows.slice(-days));
+  const { picked } = picker;
+  const [pickedRef, scrolling] = useKeptInView(picked && `${picked.date} ${picked.hour}`);
   const [marked, setMarked] = useState<BlockName | null>(null);
-  const markedHour = marked && heatmap.hardest !== heatmap.best ? (heatmap[marked]?.hour ?? null) : null;
+  const markedHour = marked && blocks.hardest !== blocks.best ? (blocks[marked]?.hour ?? null) : null;
   return (
-    <Page aboveTabs refreshControl={usePullToSync(refresh)} bottom={<CellPanel picker={picker} />}>
+    <Page
+      aboveTabs
+      refreshControl={usePullToSync(refresh)}
+      bottom={<CellPanel picker={picker} />}
+      {...scrolling}
+    >
       <PageTitle title="Heatmap" />
       <ProblemBanner {...useSyncProblem()} />
       <Segments
@@ -29,11 +40,14 @@ export default function Heatmap(): ReactElement {
         value={days}
         onChange={(heatmapDays) => changeView({ heatmapDays })}
       />
-      <BlockBanners heatmap={heatmap} marked={marked} onMark={setMarked} />
+      <PeriodSummary {...periods} />
+      <BlockBanners blocks={blocks} marked={marked} onMark={setMarked} />
       <Grid
-        rows={heatmap.rows}
-        range={range}
-        picked={picker.picked}
+        rows={rows}
+        days={days}
+        range={periods.range}
+        picked={picked}
+        pickedRef={pickedRef}
         markedHour={markedHour}
         onPick={picker.pick}
       />

@@ -1,51 +1,72 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { ChartCard } from '@/components/charts/ChartCard';
-import { useFormats } from '@/components/common/formats';
+import { Card } from '@/components/common/Card';
+import { Later } from '@/components/common/Later';
+import { ToggleRow } from '@/components/common/rows';
 import { Section } from '@/components/common/Section';
-import { Note } from '@/components/common/Txt';
-import { WindowRow } from '@/components/forecast/WindowRow';
+import { DayEvents } from '@/components/day/DayEvents';
+import { DayStepper } from '@/components/day/DayStepper';
+import { DayWindows } from '@/components/day/DayWindows';
+import { BandBar } from '@/components/periods/BandBar';
 import { ScoreCard } from '@/components/score/ScoreCard';
 import { MissingPage, Pending, SubPage } from '@/components/shell/SubPage';
-import { ReportCard } from '@/components/today/ReportCard';
-import { formatPastDate, type DayNumber } from '@/lib/format/dates';
+import { NoReport, ReportCard } from '@/components/today/ReportCard';
+import type { DayNumber } from '@/lib/format/dates';
+import { setDayLeftOut } from '@/lib/state/recordActions';
 import { useDay, useRouteDate } from '@/lib/state/useDate';
-import { useNewestTime, useSnapshot } from '@/lib/state/useSnapshot';
+import { useMoment, useNewestTime, useSnapshot } from '@/lib/state/useSnapshot';
+import { useReportDueAt } from '@/lib/state/useToday';
 
-function Day({ date }: { date: DayNumber }): ReactElement {
+function DayStory({ date }: { date: DayNumber }): ReactElement {
   const { value: day, failed } = useDay(date);
   const until = useNewestTime();
-  const { unitLabel } = useFormats();
-  const forecasts = day?.windows.flatMap(({ forecast }) => forecast ?? []) ?? [];
+  const { time, awaitedAfter } = useMoment();
+  const reportDueAt = useReportDueAt();
+  if (!day) return <Pending failed={failed} />;
+  const { context, range, report } = day;
   return (
-    <SubPage title={formatPastDate(date, useSnapshot().today)}>
-      {day ? (
-        <>
-          <ScoreCard context={day.context} until={until} />
-          <ChartCard plot={day.plot} range={day.range} />
-          <Section title="Parts of the day">
-            <Note>
-              The middle half of readings, in {unitLabel}.
-              {forecasts.length === 0 && ' This day came before there were enough days for a forecast.'}
-              {forecasts.some(({ afterwards }) => afterwards) &&
-                ` ${forecasts.every(({ afterwards }) => afterwards) ? 'These' : 'Some of these'} forecasts were worked out afterwards, from earlier days only.`}
-            </Note>
-            {day.windows.map((status) => (
-              <WindowRow key={status.window} status={status}>
-                {null}
-              </WindowRow>
-            ))}
-          </Section>
-          {day.report && <ReportCard report={day.report} />}
-        </>
-      ) : (
-        <Pending failed={failed} />
+    <>
+      <ScoreCard context={context} until={until} awaitedAfter={awaitedAfter} />
+      {context.bands && (
+        <Card>
+          <BandBar withLegend bands={context.bands} range={range} />
+        </Card>
       )}
+      <Later>
+        <ChartCard plot={day.plot} range={range} now={time} />
+        <DayEvents context={context} answers={day.answers} />
+        <Section title="Morning report">
+          {report ? <ReportCard report={report} /> : <NoReport dueAt={context.final ? null : reportDueAt} />}
+        </Section>
+        <DayWindows windows={day.windows} />
+        <Card>
+          <ToggleRow
+            label="Leave this day out of my patterns"
+            detail="Its night goes with it, and its hours before wake time go with the day before. It keeps its score and its lows."
+            value={day.leftOut}
+            onChange={(leftOut) => setDayLeftOut(date, leftOut)}
+          />
+        </Card>
+      </Later>
+    </>
+  );
+}
+
+function Day({ date }: { date: DayNumber }): ReactElement {
+  const { firstDate, today } = useSnapshot();
+  const title = useCallback(
+    () => <DayStepper date={date} firstDate={firstDate} today={today} />,
+    [date, firstDate, today],
+  );
+  return (
+    <SubPage title={title}>
+      <DayStory key={date} date={date} />
     </SubPage>
   );
 }
 
 export default function DayRoute(): ReactElement {
   const date = useRouteDate(useLocalSearchParams<{ date: string }>().date);
-  return date === null ? <MissingPage /> : <Day key={date} date={date} />;
+  return date === null ? <MissingPage /> : <Day date={date} />;
 }

@@ -8,18 +8,20 @@ import { GAP, TYPE_SCALE, type Colour } from '@/lib/ui/tokens';
 import { BARE_CHART } from './bareChart';
 
 interface BarsProps {
-  /** From 0 to 100. Null leaves a gap. */
+  /** From 0 to `top`. Null leaves a gap. */
   bars: { value: number | null; colour: Colour }[];
   /** Spread along the bottom, or one under each bar when there are as many. */
   labels: string[];
   summary: string;
   suffix?: string;
+  /** An even number. */
+  top?: number;
 }
 
 const HEIGHT = 120;
 
-/** A bar chart from 0 to 100 that fills a card's width. */
-export function Bars({ bars, labels, summary, suffix = '' }: BarsProps): ReactElement {
+/** A bar chart that fills a card's width. */
+export function Bars({ bars, labels, summary, suffix = '', top = 100 }: BarsProps): ReactElement {
   const { palette, scale, contentWidth } = useLook();
   const axisWidth = (suffix ? 44 : 32) * scale;
   const lineHeight = TYPE_SCALE.small[1] * scale;
@@ -31,12 +33,12 @@ export function Bars({ bars, labels, summary, suffix = '' }: BarsProps): ReactEl
     <View accessible role="img" aria-label={summary}>
       <View aria-hidden style={{ marginLeft: axisWidth, marginTop: lineHeight / 2, pointerEvents: 'none' }}>
         <View style={{ height: HEIGHT + GAP.small }}>
-          {[0, 50, 100].map((level) => (
+          {[0, top / 2, top].map((level) => (
             <View
               key={level}
               style={{
                 position: 'absolute',
-                top: HEIGHT * (1 - level / 100),
+                top: HEIGHT * (1 - level / top),
                 width,
                 height: 1,
                 backgroundColor: palette.divider,
@@ -54,7 +56,7 @@ export function Bars({ bars, labels, summary, suffix = '' }: BarsProps): ReactEl
                 value: value ?? 0,
                 frontColor: value === null ? 'transparent' : palette[colour],
               }))}
-              maxValue={100}
+              maxValue={top}
               height={HEIGHT}
               width={width}
               barWidth={barWidth}
@@ -67,8 +69,8 @@ export function Bars({ bars, labels, summary, suffix = '' }: BarsProps): ReactEl
           </View>
         </View>
         <Row spread gap="none" style={{ alignItems: 'flex-start' }}>
-          {labels.map((label) => (
-            <Note key={label} centred style={underEach && { width: pitch }}>
+          {labels.map((label, index) => (
+            <Note key={index} centred style={underEach && { width: pitch }}>
               {label}
             </Note>
           ))}

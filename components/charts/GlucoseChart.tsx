@@ -28,7 +28,7 @@ const NOW_LABEL_WIDTH = 34;
 const useStyles = stylesFor(({ palette, scale }) => {
   const line = TYPE_SCALE.small[1] * scale;
   return {
-    plot: { marginLeft: AXIS_WIDTH * scale, paddingBottom: line + GAP.tight },
+    plot: { paddingTop: GAP.small, marginLeft: AXIS_WIDTH * scale, paddingBottom: line + GAP.tight },
     underNow: { paddingTop: line },
     steps: { position: 'absolute', top: -GAP.medium, right: -GAP.medium },
     cursor: {

@@ -18,14 +18,20 @@ export type Tone = keyof typeof TONES;
 const SHAPE = {
   borderRadius: CORNER.field,
   paddingHorizontal: GAP.small,
-  paddingVertical: 1,
+  borderWidth: 1,
   maxWidth: '100%',
 } as const;
 
 export function Badge({ tone, text }: { tone: Tone; text: string }): ReactElement {
   const { ink, wash } = TONES[tone];
+  const { palette } = useLook();
   return (
-    <View style={[SHAPE, { backgroundColor: useLook().palette[wash] }]}>
+    <View
+      style={[
+        SHAPE,
+        { backgroundColor: palette[wash], borderColor: palette[tone === 'bare' ? 'divider' : wash] },
+      ]}
+    >
       <Txt size="small" bold colour={ink}>
         {text}
       </Txt>

@@ -1,11 +1,11 @@
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
-/** For what lies below the first screenful: it is drawn just after that, and gives way to taps meanwhile. */
-export function Later({ children }: { children: ReactNode }): ReactNode {
-  const [due, setDue] = useState(false);
+/** For what is out of sight: unless `needed`, it is drawn just after the rest, and gives way to taps meanwhile. */
+export function Later({ needed = false, children }: { needed?: boolean; children: ReactNode }): ReactNode {
+  const [due, setDue] = useState(needed);
   useEffect(() => {
     const frame = requestAnimationFrame(() => startTransition(() => setDue(true)));
     return () => cancelAnimationFrame(frame);
   }, []);
-  return due ? children : null;
+  return due || needed ? children : null;
 }

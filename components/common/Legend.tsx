@@ -14,13 +14,20 @@ export interface LegendItem {
 
 const SWATCH = { width: 14, borderRadius: 4, alignItems: 'center', justifyContent: 'center' } as const;
 
+export function Swatch({ colour, line, mark }: Omit<LegendItem, 'label'>): ReactElement {
+  return (
+    <View style={[SWATCH, { height: line ? 3 : 14, backgroundColor: useLook().palette[colour] }]}>
+      {mark}
+    </View>
+  );
+}
+
 export function Legend({ items }: { items: LegendItem[] }): ReactElement {
-  const { palette } = useLook();
   return (
     <Row wrap gap="medium" style={{ rowGap: GAP.hair }}>
-      {items.map(({ label, colour, line, mark }) => (
+      {items.map(({ label, ...swatch }) => (
         <Row key={label} gap="tight" style={{ maxWidth: '100%' }}>
-          <View style={[SWATCH, { height: line ? 3 : 14, backgroundColor: palette[colour] }]}>{mark}</View>
+          <Swatch {...swatch} />
           <Note style={{ flexShrink: 1 }}>{label}</Note>
         </Row>
       ))}

@@ -1,20 +1,31 @@
 import type { ReactElement } from 'react';
 import { useLook } from '@/lib/ui/look';
+import type { Colour } from '@/lib/ui/tokens';
 import { Column, FILL, Row } from './layout';
+import { Swatch } from './Legend';
 import { FactRow } from './rows';
 import { Note, Txt } from './Txt';
 
-interface TableProps {
-  columns: [string, string];
-  rows: [name: string, first: string, second: string][];
+export interface TableRow {
+  name: string;
+  colour?: Colour;
+  values: string[];
 }
 
-/** Two values for each name, the second set in bold. */
-export function Table({ columns, rows }: TableProps): ReactElement {
-  if (useLook().cramped) {
+interface TableProps {
+  columns: string[];
+  /** The index of the column set in bold. */
+  main: number;
+  rows: TableRow[];
+}
+
+export function Table({ columns, main, rows }: TableProps): ReactElement {
+  const { cramped, scale } = useLook();
+  const cell = { width: 78 * scale, textAlign: 'right' } as const;
+  if (cramped) {
     return (
       <Column gap="medium">
-        {rows.map(([name, ...values]) => (
+        {rows.map(({ name, values }) => (
           <Column key={name} gap="none">
             <Txt bold>{name}</Txt>
             {columns.map((column, i) => (
@@ -27,25 +38,27 @@ export function Table({ columns, rows }: TableProps): ReactElement {
   }
   return (
     <Column gap="tight">
-      <Row aria-hidden>
-        {['', ...columns].map((column) => (
-          <Note key={column} style={FILL}>
+      <Row aria-hidden style={{ justifyContent: 'flex-end' }}>
+        {columns.map((column, i) => (
+          <Note key={column} bold={i === main} style={cell}>
             {column}
           </Note>
         ))}
       </Row>
-      {rows.map(([name, first, second]) => (
+      {rows.map(({ name, colour, values }) => (
         <Row
           key={name}
           accessible
           role="group"
-          aria-label={`${name}: ${columns[0]} ${first}, ${columns[1]} ${second}`}
+          aria-label={`${name}: ${columns.map((column, i) => `${column} ${values[i]}`).join(', ')}`}
         >
+          {colour && <Swatch colour={colour} />}
           <Txt style={FILL}>{name}</Txt>
-          <Txt style={FILL}>{first}</Txt>
-          <Txt bold style={FILL}>
-            {second}
-          </Txt>
+          {columns.map((column, i) => (
+            <Txt key={column} bold={i === main} style={{ minWidth: cell.width, textAlign: cell.textAlign }}>
+              {values[i]}
+            </Txt>
+          ))}
         </Row>
       ))}
     </Column>

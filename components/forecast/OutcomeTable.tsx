@@ -17,15 +17,20 @@ export function OutcomeTable({ status }: { status: WindowStatus }): ReactElement
   return (
     <Table
       columns={['Forecast', 'Actual']}
+      main={1}
       rows={[
-        [
-          'Middle half',
-          forecast ? formats.range(forecast.p25, forecast.p75) : none,
-          formats.range(outcome.p25, outcome.p75),
-        ],
-        ['In range', forecast ? formatPercent(forecast.tirEstimate) : none, formatPercent(outcome.tir)],
-        [spikeText(formats), days(forecast?.spikeDays), spiked ? 'Yes' : 'No'],
-        ['A low', days(forecast?.lowDays), lows.length > 0 ? 'Yes' : 'No'],
+        {
+          name: 'Middle half',
+          values: [forecast, outcome].map((figures) =>
+            figures ? formats.range(figures.p25, figures.p75) : none,
+          ),
+        },
+        {
+          name: 'In range',
+          values: [forecast ? formatPercent(forecast.tirEstimate) : none, formatPercent(outcome.tir)],
+        },
+        { name: spikeText(formats), values: [days(forecast?.spikeDays), spiked ? 'Yes' : 'No'] },
+        { name: 'A low', values: [days(forecast?.lowDays), lows.length > 0 ? 'Yes' : 'No'] },
       ]}
     />
   );

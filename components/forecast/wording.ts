@@ -28,12 +28,12 @@ export function lowsMarkerText(
   return `Lows on ${outOf(lowDays, basisDays, WINDOW_WORDS[window].counted)}${when}`;
 }
 
-export function lowsLength(lows: readonly Low[]): string {
-  return formatDuration(lows.reduce((total, { minutes }) => total + minutes, 0));
+export function lengthOf(events: readonly { minutes: number }[]): string {
+  return formatDuration(events.reduce((total, { minutes }) => total + minutes, 0));
 }
 
 export function lowsText(lows: readonly Low[]): string {
-  return `${plural(lows.length, 'low')}, ${lowsLength(lows)}`;
+  return `${plural(lows.length, 'low')}, ${lengthOf(lows)}`;
 }
 
 export function spikeText(formats: Formats): string {

@@ -3,17 +3,17 @@ import { TONES, type Tone } from '@/components/common/Badge';
 import { Banner } from '@/components/common/Banner';
 import { TappableCard } from '@/components/common/Card';
 import { useFormats } from '@/components/common/formats';
-import { Icon } from '@/components/common/Icon';
-import { Pair, Row } from '@/components/common/layout';
+import { Pair } from '@/components/common/layout';
 import { Txt } from '@/components/common/Txt';
-import type { Heatmap } from '@/lib/glucose/review/heatmap';
-import { GAP } from '@/lib/ui/tokens';
+import type { HeatBlocks } from '@/lib/glucose/review/heatmap';
+import { useLook } from '@/lib/ui/look';
+import { CORNER, GAP } from '@/lib/ui/tokens';
 import { blockText, hoursText } from './wording';
 
 export type BlockName = 'hardest' | 'best';
 
 interface BlockBannersProps {
-  heatmap: Heatmap;
+  blocks: HeatBlocks;
   marked: BlockName | null;
   onMark(name: BlockName | null): void;
 }
@@ -23,12 +23,9 @@ const LOOKS: Record<BlockName, { title: string; tone: Tone }> = {
   best: { title: 'Best hours', tone: 'good' },
 };
 
-export function BlockBanners({
-  heatmap: { hardest, best },
-  marked,
-  onMark,
-}: BlockBannersProps): ReactElement {
+export function BlockBanners({ blocks: { hardest, best }, marked, onMark }: BlockBannersProps): ReactElement {
   const formats = useFormats();
+  const { palette } = useLook();
   if (!hardest || !best) {
     return (
       <Banner
@@ -58,19 +55,23 @@ export function BlockBanners({
     return (
       <TappableCard
         tick
-        role="checkbox"
-        aria-checked={chosen}
-        label={`${title}: ${hours}, ${blockText(block)}. Mark them in the grid`}
+
+        label={`${title}: ${hours}, ${blockText(block)}. ${chosen ? 'Unmark' : 'Mark'} them in the grid`}
         fill={TONES[tone].wash}
-        style={{ flexGrow: 1, gap: GAP.hair }}
+        style={{
+          flexGrow: 1,
+          gap: 0,
+          paddingVertical: GAP.snug,
+          paddingHorizontal: GAP.medium,
+          borderRadius: CORNER.tile,
+          borderWidth: 2,
+          borderColor: chosen ? palette.ink : 'transparent',
+        }}
         onPress={() => onMark(chosen ? null : name)}
       >
-        <Row spread gap="none">
-          <Txt size="small" bold colour={TONES[tone].ink}>
-            {title}
-          </Txt>
-          <Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} colour={TONES[tone].ink} size={18} />
-        </Row>
+        <Txt size="small" bold colour={TONES[tone].ink}>
+          {title}
+        </Txt>
         <Txt bold>{hours}</Txt>
         <Txt size="small">{blockText(block)}</Txt>
       </TappableCard>

@@ -62,6 +62,7 @@ export function CellPanel({ picker: { picked, step, clear } }: { picker: CellPic
               <IconButton
                 key={label}
                 tick
+                repeatable
                 icon={icon}
                 label={label}
                 disabled={!move}

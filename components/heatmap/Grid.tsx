@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Activity, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { useFormats } from '@/components/common/formats';
@@ -11,21 +11,31 @@ import { SPIKE_MGDL, type TargetRange } from '@/lib/glucose/readings/tally';
 import { useLook } from '@/lib/ui/look';
 import { TYPE_SCALE } from '@/lib/ui/tokens';
 import { CELL_GAP, geometryFor, GRID_PADDING } from './geometry';
-import { GridRow } from './GridRow';
+import { GridRow, LowFoot } from './GridRow';
 import { Mark } from '@/components/common/Mark';
 import type { CellPlace } from './useCellPicker';
+import { LEFT_OUT } from './wording';
 
 interface GridProps {
   /** Oldest first. The newest is drawn on top. */
   rows: HeatRow[];
+  /** How many rows show. The rest are kept ready out of sight. */
+  days: number;
   range: TargetRange;
   picked: CellPlace | null;
+  pickedRef: Ref<View>;
   /** The first hour of the 2-hour block to mark. */
   markedHour: number | null;
   onPick(date: DayNumber, hour: number): void;
 }
 
-function GridLegend({ range: { lowMgdl, highMgdl } }: Pick<GridProps, 'range'>): ReactElement {
+function GridLegend({
+  range: { lowMgdl, highMgdl },
+  anyLeftOut,
+}: {
+  range: TargetRange;
+  anyLeftOut: boolean;
+}): ReactElement {
   const { glucose, range, unitLabel } = useFormats();
   const { palette } = useLook();
   const veryHigh = Math.max(highMgdl, SPIKE_MGDL);
@@ -46,22 +56,30 @@ function GridLegend({ range: { lowMgdl, highMgdl } }: Pick<GridProps, 'range'>):
             mark: <Mark points="up" colour={palette.markOnDark} />,
           },
           { label: 'No data', colour: 'noData' },
-          { label: 'A low in that hour', colour: 'card', mark: <Mark points="down" colour={palette.ink} /> },
+          { label: 'A low in that hour', colour: 'inRange', mark: <LowFoot /> },
         ]}
       />
       <Note>Hourly means in {unitLabel}. Weekends are shaded. Tap an hour for its figures.</Note>
+      {anyLeftOut && <Note>{`Struck through: ${LEFT_OUT.toLowerCase()}.`}</Note>}
     </Column>
   );
 }
 
 /** The outlines lie over the rows, so that picking a cell redraws none of them. */
-export function Grid({ rows, range, picked, markedHour, onPick }: GridProps): ReactElement {
+export function Grid({ rows, days, range, picked, pickedRef, markedHour, onPick }: GridProps): ReactElement {
   const look = useLook();
   const formats = useFormats();
   const { labelWidth, column, row } = geometryFor(look);
   const leftOf = (hour: number): number => GRID_PADDING + labelWidth + hour * column;
-  const outline = (hour: number, hours: number, top: number, height: number): ReactElement => (
+  const outline = (
+    hour: number,
+    hours: number,
+    top: number,
+    height: number,
+    ref?: Ref<View>,
+  ): ReactElement => (
     <View
+      ref={ref}
       key={`${hour} ${height}`}
       testID="heatmap-outline"
       style={{
@@ -96,13 +114,15 @@ export function Grid({ rows, range, picked, markedHour, onPick }: GridProps): Re
         ))}
       </View>
       <View>
-        {[...rows].reverse().map((heatRow) => (
-          <GridRow key={heatRow.date} row={heatRow} onPick={onPick} />
+        {[...rows].reverse().map((heatRow, index) => (
+          <Activity key={heatRow.date} mode={index < days ? 'visible' : 'hidden'}>
+            <GridRow row={heatRow} onPick={onPick} />
+          </Activity>
         ))}
-        {marked.map(([hour, hours]) => outline(hour, hours, -1, rows.length * row + 2))}
-        {picked && outline(picked.hour, 1, (rows[rows.length - 1].date - picked.date) * row, row)}
+        {marked.map(([hour, hours]) => outline(hour, hours, -1, days * row + 2))}
+        {picked && outline(picked.hour, 1, (rows[rows.length - 1].date - picked.date) * row, row, pickedRef)}
       </View>
-      <GridLegend range={range} />
+      <GridLegend range={range} anyLeftOut={rows.slice(-days).some(({ leftOut }) => leftOut)} />
     </Card>
   );
 }

@@ -36,8 +36,34 @@ const useStyles = stylesFor((look) => {
     high: { ...cell, backgroundColor: palette.high },
     veryHigh: { ...cell, backgroundColor: palette.veryHigh },
     noData: { ...cell, backgroundColor: palette.noData },
+    blank: { ...cell, borderWidth: 1, borderColor: palette.divider },
+    struck: { textDecorationLine: 'line-through' },
+    withFoot: { paddingBottom: row / 2 },
+    foot: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
+      bottom: 0,
+      height: '55%',
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderTopWidth: 1,
+      borderColor: palette.card,
+      borderBottomLeftRadius: cell.borderRadius,
+      borderBottomRightRadius: cell.borderRadius,
+      backgroundColor: palette.low,
+    },
   };
 });
+
+/** The lower half of a cell whose hour had a low, though its mean is not low. */
+export function LowFoot(): ReactElement {
+  return (
+    <View style={useStyles().foot}>
+      <Mark points="down" colour={useLook().palette.markOnDark} />
+    </View>
+  );
+}
 
 /** A browser's click names it `offsetX`. A screen reader's tap may have no place at all. */
 function tapX({ nativeEvent }: GestureResponderEvent): number {
@@ -48,18 +74,13 @@ function tapX({ nativeEvent }: GestureResponderEvent): number {
 export const GridRow = memo(function GridRow({ row, onPick }: GridRowProps): ReactElement {
   const styles = useStyles();
   const look = useLook();
-  const { ink, markOnDark, markOnLight } = look.palette;
+  const { markOnDark } = look.palette;
   const geometry = geometryFor(look);
   const weekend = row.dayType === 'weekend';
-  const markColours = {
-    low: markOnDark,
-    veryHigh: markOnDark,
-    inRange: markOnLight,
-    high: markOnLight,
-    noData: ink,
-  };
+
   return (
     <Tappable
+      repeatable
       testID="heatmap-row"
       label={rowSummary(row, useFormats())}
       style={[styles.row, weekend && styles.weekend]}
@@ -68,16 +89,26 @@ export const GridRow = memo(function GridRow({ row, onPick }: GridRowProps): Rea
       }
     >
       <View style={styles.inside}>
-        <Note bold={weekend} colour={weekend ? 'ink' : 'inkMuted'} style={styles.label}>
+        <Note
+          bold={weekend}
+          colour={weekend ? 'ink' : 'inkMuted'}
+          style={[styles.label, row.leftOut && styles.struck]}
+        >
           {formatDate(row.date, 'row')}
         </Note>
         <View style={styles.cells}>
-          {row.cells.map(({ level: known, hasLow }, hour) => {
-            const level = known ?? 'noData';
+          {row.cells.map(({ level: known, hasLow, blank }, hour) => {
+            const level = known ?? (blank ? 'blank' : 'noData');
+            const hasFoot = hasLow && level !== 'low';
             return (
-              <View key={hour} testID={`cell-${level}`} style={styles[level]}>
-                {level === 'veryHigh' && <Mark points="up" colour={markColours[level]} />}
-                {(level === 'low' || hasLow) && <Mark points="down" colour={markColours[level]} />}
+              <View
+                key={hour}
+                testID={`cell-${level}`}
+                style={hasFoot ? [styles[level], styles.withFoot] : styles[level]}
+              >
+                {level === 'veryHigh' && <Mark points="up" colour={markOnDark} />}
+                {level === 'low' && <Mark points="down" colour={markOnDark} />}
+                {hasFoot && <LowFoot />}
               </View>
             );
           })}

@@ -20,7 +20,8 @@ export function useCellPicker(rows: readonly HeatRow[]): CellPicker {
   const [chosen, setChosen] = useState<number | null>(null);
   const cellAt = (hours: number): CellPicker['picked'] => {
     const row = rows.find(({ date }) => date === Math.floor(hours / 24));
-    return row ? { date: row.date, hour: hours % 24, cell: row.cells[hours % 24] } : null;
+    const cell = row?.cells[hours % 24];
+    return row && cell && !cell.blank ? { date: row.date, hour: hours % 24, cell } : null;
   };
   return {
     picked: chosen === null ? null : cellAt(chosen),

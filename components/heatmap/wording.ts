@@ -6,6 +6,8 @@ import { SPIKE_MGDL, type Level } from '@/lib/glucose/readings/tally';
 
 export const SPAN_OPTIONS = HEATMAP_SPANS.map((value) => ({ value, label: `${value} days` }));
 
+export const LEFT_OUT = 'Left out of your patterns';
+
 export function hoursText(hour: number, length: number, formats: Formats): string {
   return formats.span({ start: hour * 60, end: (hour + length) * 60 });
 }
@@ -21,13 +23,12 @@ export function blockText({ tir, cause }: HeatBlock): string {
 }
 
 export function cellDetail({ readings, lowest, highest, hasLow }: HeatCell, formats: Formats): string {
-  if (readings === 0) return 'No readings';
   const extremes = `lowest ${formats.glucose(lowest)}, highest ${formats.glucose(highest)}`;
-  return `${plural(readings, 'reading')}, ${extremes}${hasLow ? '. Had a low' : ''}`;
+  return `${readings > 0 ? `${plural(readings, 'reading')}, ${extremes}` : 'No readings'}${hasLow ? '. Had a low' : ''}`;
 }
 
 /** One stop for a screen reader, in place of 24. */
-export function rowSummary({ date, cells }: HeatRow, formats: Formats): string {
+export function rowSummary({ date, cells, leftOut }: HeatRow, formats: Formats): string {
   const kinds: [Level | null, string][] = [
     ['inRange', 'in range'],
     ['low', 'low'],
@@ -36,9 +37,9 @@ export function rowSummary({ date, cells }: HeatRow, formats: Formats): string {
     [null, 'without data'],
   ];
   const counts = kinds.flatMap(([level, words]) => {
-    const hours = cells.filter((cell) => cell.level === level).length;
+    const hours = cells.filter((cell) => cell.level === level && !cell.blank).length;
     return hours > 0 ? [`${plural(hours, 'hour')} ${words}`] : [];
   });
   const lows = cells.flatMap(({ hasLow }, hour) => (hasLow ? [formats.time(hour * 60)] : []));
-  return `${formatDate(date, 'long')}: ${counts.join(', ')}.${lows.length > 0 ? ` Lows in the hours from ${lows.join(', ')}.` : ''}`;
+  return `${formatDate(date, 'long')}${leftOut ? `, ${LEFT_OUT.toLowerCase()}` : ''}: ${counts.join(', ')}.${lows.length > 0 ? ` Lows in the hours from ${lows.join(', ')}.` : ''}`;
 }

@@ -3,26 +3,30 @@ import { TappableCard } from '@/components/common/Card';
 import { Column, FILL, Row } from '@/components/common/layout';
 import { Chevron } from '@/components/common/rows';
 import { Note, Txt } from '@/components/common/Txt';
+import { NOT_ENOUGH_DATA } from '@/components/forecast/wording';
+import { LEFT_OUT } from '@/components/heatmap/wording';
+import { coverageText } from '@/components/periods/wording';
 import { openDay } from '@/components/shell/links';
 import { formatPastDate, type DayNumber } from '@/lib/format/dates';
 import { formatPercent } from '@/lib/format/numbers';
-import type { DayScore } from '@/lib/glucose/review/score';
+import type { PastDay } from '@/lib/glucose/review/score';
 import { GAP } from '@/lib/ui/tokens';
-import { coverageText } from './wording';
 
 export const PastDayRow = memo(function PastDayRow({
   day,
   today,
 }: {
-  day: DayScore;
+  day: PastDay;
   today: DayNumber;
 }): ReactElement {
-  const { date, score, tir, tbr, coverage } = day;
+  const { date, figures, leftOut } = day;
+  const score = figures?.score ?? null;
   const title = formatPastDate(date, today);
-  const detail =
-    score === null
-      ? `Not enough data · ${coverageText(coverage)} covered`
-      : `${formatPercent(tir)} in range · ${formatPercent(tbr)} low`;
+  const summary =
+    figures && score !== null
+      ? `${formatPercent(figures.tir)} in range · ${formatPercent(figures.tbr)} low`
+      : `${NOT_ENOUGH_DATA} · ${coverageText(figures?.coverage ?? 0)} covered`;
+  const detail = leftOut ? `${summary}\n${LEFT_OUT}` : summary;
   return (
     <TappableCard
       label={`${title}. ${score === null ? '' : `Score ${score}. `}${detail}`}

@@ -1,79 +1,91 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
-import { Figure } from '@/components/common/Figure';
+import { Flag } from '@/components/common/Flag';
 import { useFormats } from '@/components/common/formats';
-import { Icon } from '@/components/common/Icon';
 import { Column, Divider, FILL, Row } from '@/components/common/layout';
 import { Meter } from '@/components/common/Meter';
 import { Note, Txt } from '@/components/common/Txt';
+import { NOT_ENOUGH_DATA, ON_THEIR_WAY } from '@/components/forecast/wording';
 import { formatPercent } from '@/lib/format/numbers';
+import { DAY_MINUTES } from '@/lib/format/times';
 import type { WallTime } from '@/lib/glucose/calendar';
 import { FULL_POINTS, SCORE_PARTS, STEADY_CV } from '@/lib/glucose/review/score';
 import type { ScoreContext, ScoreExplanation } from '@/lib/glucose/review/scoreContext';
-import { costText, lowsText, noScoreText, usualText } from './wording';
+import { useLook } from '@/lib/ui/look';
+import { costText, lowsText, noScoreText, spikesText, usualText } from './wording';
 
-const PART_NAMES = { tir: 'Time in range', tbr: 'Time below range', cv: 'Variability' };
+const PARTS = {
+  tir: { name: 'Time in range', colour: 'barInRange' },
+  tbr: { name: 'Time below range', colour: 'lowLine' },
+  cv: { name: 'Variability', colour: 'outline' },
+} as const;
 
+/** Each bar is the percentage beside it. What that cost, out of 100, stands at the right. */
 function Breakdown({ measures, points }: ScoreExplanation): ReactElement {
-  const penalty = FULL_POINTS.cv - points.cv;
   return (
-    <Column gap="medium">
+    <Column>
       <Divider />
-      {SCORE_PARTS.map((part) => (
-        <Column key={part} accessible gap="tight">
-          <Row wrap spread style={{ rowGap: 0 }}>
-            <Txt style={{ flexShrink: 1 }}>
-              {PART_NAMES[part]} <Note>{formatPercent(measures[part])}</Note>
-            </Txt>
-            <Txt bold>
-              {points[part]} <Note>of {FULL_POINTS[part]}</Note>
-            </Txt>
-          </Row>
-          <Meter share={points[part] / FULL_POINTS[part]} />
-        </Column>
-      ))}
-      <Note>
-        Variability penalty: {penalty === 0 ? 'none' : penalty}. It starts when readings vary by more than{' '}
-        {formatPercent(STEADY_CV)} of their mean.
-      </Note>
+      {SCORE_PARTS.map((part) => {
+        const lost = FULL_POINTS[part] - points[part];
+        return (
+          <Column key={part} accessible gap="hair">
+            <Row wrap spread style={{ rowGap: 0 }}>
+              <Txt style={{ flexShrink: 1 }}>
+                {PARTS[part].name} <Txt bold>{formatPercent(measures[part])}</Txt>
+              </Txt>
+              <Note>{lost === 0 ? 'No points lost' : `Lost ${lost} of ${FULL_POINTS[part]}`}</Note>
+            </Row>
+            <Meter share={measures[part]} colour={PARTS[part].colour} />
+          </Column>
+        );
+      })}
+      <Note>The variability penalty starts above {formatPercent(STEADY_CV)}.</Note>
     </Column>
   );
 }
 
-/** `until` is the time of the newest reading, which a provisional score runs to. */
-export function ScoreCard({
-  context,
-  until,
-}: {
+interface ScoreCardProps {
   context: ScoreContext;
+  /** The time of the newest reading, which a provisional score runs to. */
   until: WallTime | null;
-}): ReactElement {
+  awaitedAfter?: WallTime;
+}
+
+export function ScoreCard({ context, until, awaitedAfter = Infinity }: ScoreCardProps): ReactElement {
   const formats = useFormats();
-  const { final, explanation } = context;
-  const lows = lowsText(context);
-  const usual = explanation && usualText(explanation, final);
-  const soFar =
-    explanation && until !== null ? `Today so far, to ${formats.time(until)} · provisional` : 'Today so far';
+  const { cramped } = useLook();
+  const { date, final, explanation } = context;
+  const [lows, spikes] = [lowsText(context), spikesText(context, formats)];
   return (
     <Card>
-      <Column accessible gap="none">
-        <Note>{final ? 'Daily score' : soFar}</Note>
-        {explanation ? (
-          <Figure size="giant" value={String(explanation.score)} suffix="of 100" />
-        ) : (
-          <Figure size="title" value="Not enough data" />
-        )}
-      </Column>
-      <Txt>{explanation ? costText(explanation, formats) : noScoreText(context)}</Txt>
-      {usual && <Txt>{usual}</Txt>}
-      {lows && (
-        <Row>
-          <Icon name="caret-down" colour="alertInk" size={18} />
-          <Txt bold colour="alertInk" style={FILL}>
-            {lows}
-          </Txt>
-        </Row>
+      {!final && (
+        <Note>
+          {explanation && until !== null
+            ? `Today so far, to ${formats.time(until)} · provisional`
+            : 'Today so far'}
+        </Note>
       )}
+      {final && awaitedAfter < (date + 1) * DAY_MINUTES && <Note>{ON_THEIR_WAY}, so this may change.</Note>}
+      {explanation ? (
+        <Row wrap={cramped} gap="large" style={{ rowGap: 0 }}>
+          <Txt bold size="giant" role="img" aria-label={`Score ${explanation.score} of 100`}>
+            {explanation.score}
+          </Txt>
+          <Column gap="none" style={cramped ? { width: '100%' } : FILL}>
+            <Txt>{costText(explanation, formats)}</Txt>
+            {explanation.usual && <Note>{usualText(explanation, final)}</Note>}
+          </Column>
+        </Row>
+      ) : (
+        <>
+          <Txt bold size="title">
+            {NOT_ENOUGH_DATA}
+          </Txt>
+          <Txt>{noScoreText(context)}</Txt>
+        </>
+      )}
+      {lows && <Flag kind="low">{lows}</Flag>}
+      {spikes && <Flag kind="high">{spikes}</Flag>}
       {explanation && <Breakdown {...explanation} />}
     </Card>
   );

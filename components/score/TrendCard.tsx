@@ -19,11 +19,11 @@ export const TrendCard = memo(function TrendCard({
   return (
     <Card>
       <Row wrap spread style={{ rowGap: 0 }}>
-        <Heading>Last 30 days</Heading>
+        <Heading>Last {days.length} days</Heading>
         {average !== null && <Note>Average {average}</Note>}
       </Row>
       {average === null ? (
-        <Note>The trend starts with your first full day of readings.</Note>
+        <Note>None of these days has enough readings for a score.</Note>
       ) : (
         <>
           <Bars

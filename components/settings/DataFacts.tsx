@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { FactRow } from '@/components/common/rows';
 import { Note } from '@/components/common/Txt';
-import { formatCount, formatPercent } from '@/lib/format/numbers';
+import { ENOUGH_COVERAGE } from '@/components/periods/wording';
+import { formatCount } from '@/lib/format/numbers';
 import { formatAge } from '@/lib/format/times';
-import { MIN_COVERAGE } from '@/lib/glucose/readings/slots';
 
 interface DataFactsProps {
   totals: { readings: number; usableDays: number; skipped: number } | null;
@@ -24,8 +24,8 @@ export function DataFacts({ totals, failed, lastSyncAgeMs }: DataFactsProps): Re
       <FactRow name="Usable days" value={count(totals?.usableDays)} />
       <FactRow name="Samples skipped" value={count(totals?.skipped)} />
       <Note>
-        A day is usable when readings cover {formatPercent(MIN_COVERAGE)} of it. A sample is skipped when its
-        value or time is impossible.
+        A day is usable when readings cover {ENOUGH_COVERAGE} of it, unless you leave it out. A sample is
+        skipped when its value or time is impossible.
       </Note>
     </>
   );

@@ -3,6 +3,7 @@ import { Message } from '@/components/common/Message';
 import { Meter } from '@/components/common/Meter';
 import { Note } from '@/components/common/Txt';
 import { plural } from '@/lib/format/numbers';
+import { HISTORY_DAYS } from '@/lib/glucose/readings/history';
 
 interface ImportProgressProps {
   storeName: string;
@@ -14,7 +15,7 @@ export function ImportProgress({ storeName, share, samples }: ImportProgressProp
   return (
     <Message
       icon="download-outline"
-      title="Importing your last 30 days"
+      title={`Importing your last ${HISTORY_DAYS} days`}
       text={`Reading glucose from ${storeName}. It stays on this phone.`}
     >
       <Meter share={share} label="Import progress" />

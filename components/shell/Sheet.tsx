@@ -1,8 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/components/common/layout';
+import { Tappable } from '@/components/common/Tappable';
 import { stylesFor } from '@/lib/ui/look';
 import { CORNER, GAP } from '@/lib/ui/tokens';
 
@@ -41,7 +42,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   return (
     <View aria-modal role="dialog" aria-label={label} style={useStyles().scrim}>
-      <Pressable role="button" aria-label="Close" style={StyleSheet.absoluteFill} onPress={onClose} />
+      <Tappable label="Close" style={StyleSheet.absoluteFill} onPress={onClose} />
       <BottomSheet
         enablePanDownToClose
         accessible={false}

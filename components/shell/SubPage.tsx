@@ -1,20 +1,12 @@
-import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { router, Stack } from 'expo-router';
+import { useHeaderHeight } from 'expo-router/react-navigation';
+import { useMemo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { IconButton } from '@/components/common/buttons';
-import { FILL, Row } from '@/components/common/layout';
 import { Message } from '@/components/common/Message';
-import { Heading } from '@/components/common/Txt';
 import { useLook } from '@/lib/ui/look';
-import { CONTROL_HEIGHT, GAP } from '@/lib/ui/tokens';
+import { TYPE_SCALE, TYPEFACE } from '@/lib/ui/tokens';
 import { Page } from './Page';
-
-const BAR = {
-  minHeight: CONTROL_HEIGHT,
-  paddingLeft: GAP.tight,
-  paddingRight: GAP.large,
-  paddingTop: GAP.tight,
-};
 
 /** A screen opened by a link or a reload has nothing behind it. */
 export function goBack(): void {
@@ -22,17 +14,39 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-/** A screen above the tabs, with its way back. */
-export function SubPage({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  const bar = (
-    <Row gap="tight" style={BAR}>
-      <IconButton icon="arrow-back" label="Back" onPress={goBack} />
-      <Heading size="lead" style={FILL}>
-        {title}
-      </Heading>
-    </Row>
+/** The header has one line, so its title grows only as far as the longest still fits. */
+export function useHeaderFontSize(): number {
+  const { scale, contentWidth } = useLook();
+  return Math.min(TYPE_SCALE.lead[0] * scale, contentWidth / 17);
+}
+
+export function useStackOptions(): ComponentProps<typeof Stack>['screenOptions'] {
+  const { palette } = useLook();
+  return {
+    contentStyle: { backgroundColor: palette.page },
+    headerStyle: { backgroundColor: palette.page },
+    headerShadowVisible: false,
+    headerTitleAlign: 'center',
+    headerTitleStyle: { fontFamily: TYPEFACE.bold, fontSize: useHeaderFontSize(), color: palette.ink },
+    headerLeft: () => <IconButton icon="arrow-back" label="Back" onPress={goBack} />,
+    title: '',
+  };
+}
+
+/** A screen above the tabs. A `title` that draws itself must be memoised. */
+export function SubPage({
+  title,
+  children,
+}: {
+  title: string | (() => ReactElement);
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Page headerHeight={useHeaderHeight()}>
+      <Stack.Screen options={useMemo(() => ({ headerTitle: title }), [title])} />
+      {children}
+    </Page>
   );
-  return <Page top={bar}>{children}</Page>;
 }
 
 /** Stands in for a page's content until that has been read from storage. */

@@ -4,7 +4,7 @@ import { Flag } from '@/components/common/Flag';
 import { useFormats, type Formats } from '@/components/common/formats';
 import { Row } from '@/components/common/layout';
 import { Note, Txt } from '@/components/common/Txt';
-import { lowsLength } from '@/components/forecast/wording';
+import { lengthOf } from '@/components/forecast/wording';
 import { openWindow } from '@/components/shell/links';
 import { formatPercent, plural } from '@/lib/format/numbers';
 import { formatAge } from '@/lib/format/times';
@@ -93,7 +93,7 @@ function nightFact({ phase, lows, outcome }: WindowStatus): Fact {
       name,
       flag: 'low',
       value: plural(lows.length, 'low'),
-      detail: isWhole ? lowsLength(lows) : 'so far',
+      detail: isWhole ? lengthOf(lows) : 'so far',
     };
   if (outcome) return { name, value: formatPercent(outcome.tir), detail: 'in range' };
   return { name, detail: isWhole ? 'Little data' : phase === 'now' ? 'Under way' : 'On its way' };

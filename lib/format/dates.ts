@@ -12,6 +12,7 @@ const PATTERNS = {
   medium: 'EEE d MMM',
   withYear: 'EEE d MMM yyyy',
   short: 'd MMM',
+  year: 'yyyy',
   row: 'EEE d',
 };
 
@@ -22,6 +23,10 @@ export function formatDate(date: DayNumber, style: keyof typeof PATTERNS): strin
 /** Names the year only where leaving it out could mislead. */
 export function formatPastDate(date: DayNumber, today: DayNumber): string {
   return formatDate(date, today - date > 300 ? 'withYear' : 'medium');
+}
+
+export function formatDateSpan({ first, last }: { first: DayNumber; last: DayNumber }): string {
+  return [first, last].map((date) => formatDate(date, 'short').replace(' ', '\u00a0')).join('–');
 }
 
 export function toDateKey(date: DayNumber): string {

@@ -1,5 +1,5 @@
 import { phoneClock } from '@/lib/device/clock';
-import { toDateKey, type DayNumber } from '@/lib/format/dates';
+import { formatDate, toDateKey, type DayNumber } from '@/lib/format/dates';
 import { phoneDateAt } from '@/lib/glucose/calendar';
 import { DISMISSAL_DAYS } from '@/lib/glucose/insights/lifecycle';
 import { answerableDates, type Question } from '@/lib/glucose/insights/questions';
@@ -30,10 +30,21 @@ export function togglePin({ id, pinned }: Insight): void {
   void save({ of: 'insights', ids: [id], action: pinned ? 'unpin' : 'pin' });
 }
 
+export function restoreInsights(ids: string[]): void {
+  void save({ of: 'insights', ids, action: 'restore' });
+}
+
 export async function dismissInsight({ id }: Insight): Promise<void> {
   if (!(await save({ of: 'insights', ids: [id], action: 'dismiss' }))) return;
-  const undo = (): void => void save({ of: 'insights', ids: [id], action: 'restore' });
-  showToast({ text: `Hidden for ${DISMISSAL_DAYS} days.`, undo });
+  showToast({ text: `Hidden for ${DISMISSAL_DAYS} days.`, undo: () => restoreInsights([id]) });
+}
+
+export async function setDayLeftOut(date: DayNumber, leftOut: boolean): Promise<void> {
+  if (!(await save({ of: 'day', date, leftOut }))) return;
+  showToast({
+    text: `${formatDate(date, 'medium')} is ${leftOut ? '' : 'no longer '}left out.`,
+    undo: () => void save({ of: 'day', date, leftOut: !leftOut }),
+  });
 }
 
 /** Null takes an answer back. */

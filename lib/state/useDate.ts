@@ -3,6 +3,7 @@ import { parseDateKey, type DayNumber } from '@/lib/format/dates';
 import { calendarSpan } from '@/lib/glucose/calendar';
 import { plotOver } from '@/lib/glucose/forecast/band';
 import { latestLowDate } from '@/lib/glucose/forecast/lowPattern';
+import { answersOn, type Answers } from '@/lib/glucose/insights/questions';
 import type { GlucosePlot } from '@/lib/glucose/plot';
 import type { DayReport } from '@/lib/glucose/forecast/report';
 import { scoreContextOf, type ScoreContext } from '@/lib/glucose/review/scoreContext';
@@ -21,6 +22,8 @@ export interface DayView {
   plot: GlucosePlot;
   windows: WindowStatus[];
   report: DayReport | null;
+  answers: Answers;
+  leftOut: boolean;
 }
 
 export interface WindowView {
@@ -58,7 +61,7 @@ function useDateRecords(date: DayNumber): Stored<DateRecords | null> {
 
 export function useDay(date: DayNumber): Stored<DayView> {
   const { value: records, failed } = useDateRecords(date);
-  const { today } = useSnapshot();
+  const { today, leftOut } = useSnapshot();
   const windows = useWindows(records, date);
   const figures = useMemo(
     () =>
@@ -67,10 +70,11 @@ export function useDay(date: DayNumber): Stored<DayView> {
         context: scoreContextOf(records.history, date, today),
         plot: plotOver(records.history, calendarSpan(date)),
         report: records.reports[0] ?? null,
+        answers: answersOn(records.answers, date),
       },
     [records, date, today],
   );
-  return { value: figures && { ...figures, windows }, failed };
+  return { value: figures && { ...figures, windows, leftOut: leftOut.includes(date) }, failed };
 }
 
 export function useWindow(date: DayNumber, window: WindowName): Stored<WindowView> {

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { DayNumber } from '@/lib/format/dates';
-import { scoreTrendOf, type DayScore, type ScoreTrend } from '@/lib/glucose/review/score';
+import { pastDaysOf, scoreTrendOf, type PastDay, type ScoreTrend } from '@/lib/glucose/review/score';
 import { scoreContextOf, type ScoreContext } from '@/lib/glucose/review/scoreContext';
 import type { Records } from '@/lib/storage/records';
 import { useSnapshot } from './useSnapshot';
@@ -13,27 +13,33 @@ export interface ScoresView {
   context: ScoreContext;
   trend: ScoreTrend;
   /** Newest first. */
-  pastDays: DayScore[];
+  pastDays: PastDay[];
   loadEarlier(): void;
 }
 
 export function useScores(): ScoresView {
-  const { today, history, scores } = useSnapshot();
+  const { today, history, scores, firstDate, leftOut } = useSnapshot();
   const [earlierCount, setEarlierCount] = useState(0);
-  const recent = useMemo(() => scores.filter(({ date }) => date < today).reverse(), [scores, today]);
   const trend = useMemo(() => scoreTrendOf(scores, today), [scores, today]);
   const firstRecent = trend.days[0].date;
   const earlier = useStored(
     useCallback(
-      (records: Records) => records.scores.pageBefore(firstRecent, earlierCount),
+      async (records: Records) => {
+        const first = firstRecent - earlierCount;
+        return { first, scores: await records.scores.between(first, firstRecent - 1) };
+      },
       [firstRecent, earlierCount],
     ),
   ).value;
+  const first = Math.max(firstDate ?? today, earlier?.first ?? firstRecent);
   return {
     today,
     context: useMemo(() => scoreContextOf(history, today, today), [history, today]),
     trend,
-    pastDays: useMemo(() => [...recent, ...(earlier ?? [])], [recent, earlier]),
-    loadEarlier: () => setEarlierCount((earlier?.length ?? 0) + PAGE_DAYS),
+    pastDays: useMemo(
+      () => pastDaysOf([...scores, ...(earlier?.scores ?? [])], { first, last: today - 1 }, leftOut),
+      [scores, earlier, first, today, leftOut],
+    ),
+    loadEarlier: () => setEarlierCount(firstRecent - first + PAGE_DAYS),
   };
 }

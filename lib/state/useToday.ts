@@ -23,7 +23,6 @@ export interface TodayView {
   learnedDays: number | null;
   olderBasis: ReturnType<typeof olderBasisOf>;
   report: DayReport | null;
-  /** The minute of the day at which the report is due, until then. */
   reportDueAt: number | null;
   reportFolded: boolean;
   /** None while a fault keeps today's forecast from being worked out. */
@@ -34,11 +33,16 @@ export interface TodayView {
   score: { value: number; until: WallTime } | null;
 }
 
+/** The minute of the day at which today's report is due, until then. */
+export function useReportDueAt(): number | null {
+  const reportTime = useSettings((settings) => settings.reportTime);
+  return useAppState(({ now }) => (isReportDue(wallTimeAt(now), reportTime) ? null : toMinutes(reportTime)));
+}
+
 export function useToday(): TodayView {
   const snapshot = useSnapshot();
   const { today, history, reports, scores, lately, progress } = snapshot;
   const now = useAppState((state) => state.now);
-  const reportTime = useSettings((settings) => settings.reportTime);
   const windows = useWindows(snapshot, today);
   const usableDays = history.usableBefore(today).length;
   const latest = latestOf(lately.newest, history.rules, now);
@@ -49,7 +53,7 @@ export function useToday(): TodayView {
     learnedDays: usableDays < MIN_USABLE_DAYS ? usableDays : null,
     olderBasis: olderBasisOf(history, today),
     report: reports[0] ?? null,
-    reportDueAt: isReportDue(wallTimeAt(now), reportTime) ? null : toMinutes(reportTime),
+    reportDueAt: useReportDueAt(),
     reportFolded: wallTimeAt(now) >= windowSpan(today, 'dinner', history.rules).start,
     windows: progress.analysedOn === today ? windows : [],
     lastNight: useWindows(snapshot, today - 1)[WINDOWS.indexOf('overnight')],

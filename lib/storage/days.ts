@@ -24,6 +24,8 @@ export interface DayRecords {
   /** The first date that has slots or figures. */
   firstDate(): Promise<DayNumber | null>;
   countUsableBefore(date: DayNumber): Promise<number>;
+  leftOut(): Promise<DayNumber[]>;
+  setLeftOut(date: DayNumber, leftOut: boolean): Promise<void>;
   /** Removes the dates whose slots are damaged. */
   mend(): Promise<void>;
 }
@@ -33,8 +35,10 @@ interface DayRow {
   slots: string;
 }
 
+const USABLE = 'usable = 1 AND date NOT IN leftOutDays';
+
 /** Enough for one sync's steps and the screens. */
-const HISTORIES_KEPT = 4;
+const HISTORIES_KEPT = 6;
 
 function decodeDays(rows: readonly DayRow[]): SlotsByDate {
   try {
@@ -47,16 +51,23 @@ function decodeDays(rows: readonly DayRow[]): SlotsByDate {
 export function dayRecords(sql: Sql, stale: StaleRecords): DayRecords {
   let recent: { key: string; history: History }[] = [];
 
+  async function leftOut(): Promise<DayNumber[]> {
+    return (await sql.all<{ date: string }>('SELECT date FROM leftOutDays')).map(({ date }) =>
+      fromDateKey(date),
+    );
+  }
+
   /** The same rows and rules give the same History, so its tallies, and the screens drawn from it, are reused. */
-  function historyOf(
+  async function historyOf(
     rows: readonly DayRow[],
     { lowMgdl, highMgdl, wakeWeekday, wakeWeekend }: Rules,
-  ): History {
+  ): Promise<History> {
+    const dates = await leftOut();
     const rules = { lowMgdl, highMgdl, wakeWeekday, wakeWeekend };
-    const key = JSON.stringify([rules, rows]);
+    const key = JSON.stringify([rules, dates, rows]);
     const entry = recent.find((known) => known.key === key) ?? {
       key,
-      history: new History(decodeDays(rows), rules),
+      history: new History(decodeDays(rows), rules, dates),
     };
     recent = [entry, ...recent.filter((other) => other !== entry)].slice(0, HISTORIES_KEPT);
     return entry.history;
@@ -75,7 +86,7 @@ export function dayRecords(sql: Sql, stale: StaleRecords): DayRecords {
     async historyFor(first, last, rules, alsoFrom = first) {
       const from = toDateKey(alsoFrom - 1);
       const rows = await sql.all<DayRow>(
-        `WITH basis AS (SELECT date FROM days WHERE usable = 1 AND date < ? ORDER BY date DESC LIMIT ${HISTORY_DAYS})
+        `WITH basis AS (SELECT date FROM days WHERE ${USABLE} AND date < ? ORDER BY date DESC LIMIT ${HISTORY_DAYS})
          SELECT date, slots FROM days
            WHERE date IN (SELECT date(date, value || ' day') FROM basis, json_each('[-1, 0, 1]')) AND date < ?
          UNION ALL ${BETWEEN}`,
@@ -110,7 +121,17 @@ export function dayRecords(sql: Sql, stale: StaleRecords): DayRecords {
     },
 
     countUsableBefore: (date) =>
-      scalar(sql, 'SELECT count(*) FROM days WHERE usable = 1 AND date < ?', toDateKey(date)),
+      scalar(sql, `SELECT count(*) FROM days WHERE ${USABLE} AND date < ?`, toDateKey(date)),
+
+    leftOut,
+
+    async setLeftOut(date, isLeftOut) {
+      await sql.run(
+        isLeftOut ? 'INSERT OR IGNORE INTO leftOutDays VALUES (?)' : 'DELETE FROM leftOutDays WHERE date = ?',
+        toDateKey(date),
+      );
+      await stale.mark({ of: 'leftOutDay', date });
+    },
 
     async mend() {
       for (const row of await sql.all<DayRow>('SELECT date, slots FROM days')) {

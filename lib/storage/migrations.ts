@@ -126,6 +126,8 @@ export const MIGRATIONS: readonly string[] = [
   ) WITHOUT ROWID;
   CREATE TABLE present (id INTEGER PRIMARY KEY CHECK (id = 1), lately TEXT NOT NULL, notices TEXT NOT NULL);
 
+  CREATE TABLE leftOutDays (date TEXT PRIMARY KEY) WITHOUT ROWID;
+
   ALTER TABLE reports DROP settled;
   -- Format 1 took a forecast made during its window for one made in advance.
   UPDATE forecasts SET afterwards = 1;

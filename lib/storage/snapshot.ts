@@ -5,6 +5,7 @@ import { HISTORY_DAYS, type History, type Rules } from '@/lib/glucose/readings/h
 import type { Insight } from '@/lib/glucose/insights/types';
 import { answerableDates, type DailyAnswer } from '@/lib/glucose/insights/questions';
 import type { DayReport } from '@/lib/glucose/forecast/report';
+import { periodDates } from '@/lib/glucose/review/periods';
 import type { DayScore } from '@/lib/glucose/review/score';
 import type { Present } from './present';
 import type { Progress } from './progress';
@@ -15,11 +16,13 @@ export interface DateRecords {
   history: History;
   forecasts: WindowForecast[];
   reports: DayReport[];
+  answers: DailyAnswer[];
 }
 
 /** What a tap can change without any figure being worked out again. */
 export interface Entries {
   insights: Insight[];
+  leftOut: DayNumber[];
   answers: DailyAnswer[];
 }
 
@@ -28,6 +31,8 @@ export interface Snapshot extends DateRecords, Entries, Present {
   /** The instant that it was loaded for, which lies on `today`. */
   takenAt: number;
   today: DayNumber;
+  /** Null while no reading counts. */
+  firstDate: DayNumber | null;
   scores: DayScore[];
   sourceNames: Map<string, string>;
   progress: Progress;
@@ -36,6 +41,7 @@ export interface Snapshot extends DateRecords, Entries, Present {
 export async function loadEntries(records: Records, today: DayNumber): Promise<Entries> {
   return {
     insights: await records.insights.all(),
+    leftOut: await records.days.leftOut(),
     answers: await records.answers.between(Math.min(...answerableDates(today)), today),
   };
 }
@@ -46,6 +52,7 @@ export async function loadDate(records: Records, date: DayNumber, rules: Rules):
     history: await records.days.historyFor(date - 1, date, rules, date - HISTORY_DAYS),
     forecasts: await records.forecasts.between(date, date),
     reports: await records.reports.between(date, date),
+    answers: await records.answers.between(date, date),
   };
 }
 
@@ -58,10 +65,17 @@ export async function loadSnapshot(records: Records, rules: Rules, now: number):
     history: await records.days.historyFor(today - 1, today, rules, first),
     forecasts: await records.forecasts.between(first, today),
     reports: await records.reports.between(today, today),
+    firstDate: await records.days.firstDate(),
     scores: await records.scores.between(first, today),
     sourceNames: await records.sources.names(),
     progress: await records.progress.get(),
     ...(await records.present.get()),
     ...(await loadEntries(records, today)),
   };
+}
+
+/** The only period that the heatmap compares with and the snapshot does not hold. */
+export function loadMonthBefore({ days }: Records, { today, history }: Snapshot): Promise<History> {
+  const { first, last } = periodDates(today, HISTORY_DAYS).before;
+  return days.historyAround(first, last, history.rules);
 }

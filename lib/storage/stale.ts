@@ -12,6 +12,7 @@ export type Change =
   | { of: 'slots'; date: DayNumber }
   /** Today is no longer that date, or has gone back to it. */
   | { of: 'date'; date: DayNumber }
+  | { of: 'leftOutDay'; date: DayNumber }
   | { of: 'rules' | 'answers' | 'firstImport' | 'everything' };
 
 /** Slots go stale by UTC day, outcomes (scores and actual values) and forecasts by date, and insights as a whole. */
@@ -42,6 +43,8 @@ function madeStaleBy(change: Change): Partial<Record<Derived, Interval>> {
         outcomes: { first: change.date, last: change.date + 1 },
         forecasts: { ...ALL_DAYS, first: change.date + 1 },
       };
+    case 'leftOutDay':
+      return { forecasts: { ...ALL_DAYS, first: change.date + 1 }, insights: ALL_DAYS };
     case 'rules':
       return { outcomes: ALL_DAYS, forecasts: ALL_DAYS, insights: ALL_DAYS };
     case 'answers':

@@ -90,8 +90,7 @@ export function singleRowOf<Row>(
 export interface DatedTable<Row> {
   /** Oldest first, both ends included. */
   between(first: DayNumber, last: DayNumber): Promise<Row[]>;
-  /** Newest first. */
-  pageBefore(date: DayNumber, count: number): Promise<Row[]>;
+
   save(rows: readonly Row[]): Promise<void>;
   replaceBetween(first: DayNumber, last: DayNumber, rows: readonly Row[]): Promise<void>;
 }
@@ -100,8 +99,6 @@ export function byDate<Row extends { date: DayNumber }>(table: Table<Row>): Date
   const BETWEEN = 'WHERE date BETWEEN ? AND ?';
   return {
     between: (first, last) => table.select(`${BETWEEN} ORDER BY date`, toDateKey(first), toDateKey(last)),
-    pageBefore: (date, count) =>
-      table.select('WHERE date < ? ORDER BY date DESC LIMIT ?', toDateKey(date), count),
     save: table.save,
     async replaceBetween(first, last, rows) {
       await table.remove(BETWEEN, toDateKey(first), toDateKey(last));

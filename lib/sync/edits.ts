@@ -7,6 +7,7 @@ import type { Records } from '@/lib/storage/records';
 /** Something that the user has done to the records. An answer of null takes one back. */
 export type Edit =
   | { of: 'answer'; date: DayNumber; question: Question; answer: boolean | null }
+  | { of: 'day'; date: DayNumber; leftOut: boolean }
   | { of: 'insights'; ids: string[]; action: InsightAction };
 
 export async function applyEdit(records: Records, edit: Edit, now: number): Promise<void> {
@@ -19,6 +20,8 @@ export async function applyEdit(records: Records, edit: Edit, now: number): Prom
       ]);
       return records.stale.mark({ of: 'answers' });
     }
+    case 'day':
+      return records.days.setLeftOut(edit.date, edit.leftOut);
     case 'insights': {
       const all = await records.insights.all();
       return records.insights.replaceAll(

@@ -22,12 +22,12 @@ const light = {
   toastAction: '#8FE0CD',
   scrim: 'rgba(12, 24, 21, 0.5)',
 
+  veryLow: '#630A20',
   low: '#B80F35',
   inRange: '#4BAE7B',
   high: '#F6BD4F',
   veryHigh: '#CF570C',
   noData: '#DDE3E1',
-  markOnLight: '#17211F',
   markOnDark: '#FFFFFF',
 
   target: '#E3F5E3',
@@ -73,6 +73,7 @@ const dark: Palette = {
   onToast: '#17211F',
   toastAction: '#14584B',
   scrim: 'rgba(0, 0, 0, 0.65)',
+  veryLow: '#FFC2CC',
   low: '#D8274D',
   noData: '#33413E',
   target: '#1B3325',

@@ -40,12 +40,12 @@ describe('acceptance checks', () => {
   it('4. Forecast built: spikes on 8 of 10 weekday mornings are a high risk', async () => {
     await setUp(
       samplesOf(14, ({ date, ago, hour }) =>
-        !isWeekend(date) && ago > 2 && hour >= 8 && hour < 9 ? 280 : 120,
+        isWeekend(date) ? 160 : ago > 2 && hour >= 8 && hour < 9 ? 280 : 120,
       ),
     );
     expect(within(screen.getByLabelText(/^Morning\./)).getByText('Spike risk: high')).toBeOnTheScreen();
     await tap(/^Morning\./);
-    expect(screen.getByText(/^8 of 1[04]$/)).toBeOnTheScreen();
+    expect(screen.getByText('8 of 10 days')).toBeOnTheScreen();
   });
 
   it('5. Unit switch: 180 mg/dL shows as 10.0', async () => {
@@ -84,7 +84,7 @@ describe('acceptance checks', () => {
     expect(day).toMatchObject({ tir: 0.8, tbr: 0.02, cv: expect.closeTo(0.3, 1), final: true });
     await tap('Score');
     await tap(/^Tue 9 Jun\. Score 86\./);
-    for (const text of ['86', '48 of 60', '23 of 25', '15 of 15'])
+    for (const text of ['86', 'Lost 12 of 60', 'Lost 2 of 25', 'No points lost'])
       expect(screen.getByText(text)).toBeOnTheScreen();
   });
 

@@ -15,7 +15,10 @@ AppState.addEventListener = (_, listener) => (
 
 afterAll(() => rmSync(phone.folder, { recursive: true }));
 
-export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+/** Twice, since a screen that has just been drawn draws its lower part a frame later. */
+export async function settle(ms = 50) {
+  for (const wait of [ms, 20]) await act(() => jest.advanceTimersByTimeAsync(wait));
+}
 
 export async function tap(label) {
   fireEvent.press(screen.getAllByLabelText(label)[0]);

@@ -37,8 +37,8 @@ export function pointsOf(days, valueAt, untilHour = 0) {
 export const slotsFrom = (points) =>
   buildSlots(points.map(([ms, offsetMinutes, value]) => ({ slot: slotIndexAt(ms), offsetMinutes, value })));
 
-export const historyFrom = (points, rules = {}) =>
-  new History(groupByDate(slotsFrom(points)), { ...DEFAULT_SETTINGS, ...rules });
+export const historyFrom = (points, { leftOut, ...rules } = {}) =>
+  new History(groupByDate(slotsFrom(points)), { ...DEFAULT_SETTINGS, ...rules }, leftOut);
 
 export const historyOf = (days, valueAt, { untilHour = 0, ...rules } = {}) =>
   historyFrom(pointsOf(days, valueAt, untilHour), rules);

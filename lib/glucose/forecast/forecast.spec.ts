@@ -173,7 +173,8 @@ describe('track record', () => {
     const none = { hits: 0, of: 0 };
     expect(recordOver(14).results).toEqual({
       spikes: { low: { hits: 1, of: 7 }, medium: none, high: none },
-      lows: { marked: { hits: 2, of: 7 }, unmarked: none },
+      // By Sunday the two earlier lows are under a fifth of the days.
+      lows: { marked: { hits: 1, of: 6 }, unmarked: { hits: 1, of: 1 } },
       range: { below: 6 / 252, within: 245 / 252, above: 1 / 252 },
     });
   });

@@ -40,9 +40,13 @@ export class History {
   constructor(
     private readonly days: SlotsByDate,
     readonly rules: Rules,
+    /** Dates that the user has left out of their patterns. */
+    readonly leftOut: readonly DayNumber[] = [],
   ) {
     const dates = [...days.keys()].sort((a, b) => a - b);
-    this.usableDates = dates.filter((date) => isUsableDay(this.slotsOn(date).length));
+    this.usableDates = dates.filter(
+      (date) => isUsableDay(this.slotsOn(date).length) && !leftOut.includes(date),
+    );
     this.lows = findLows(inLivedOrder(dates.map((date) => this.slotsOn(date))), rules.lowMgdl);
   }
 

@@ -41,17 +41,22 @@ function lowAmong(below: readonly Slot[]): Low[] {
   ];
 }
 
-/** `timeline` must be in the order lived. */
-export function findLows(timeline: readonly Slot[], lowMgdl: number): Low[] {
-  const dips: Slot[][] = [];
+/** The slots outside the limits, in groups that a gap or 15 minutes within the limits keeps apart. */
+export function excursions(timeline: readonly Slot[], lowest: number, highest: number): Slot[][] {
+  const groups: Slot[][] = [];
   let last = -Infinity;
   for (let i = 0, count = timeline.length; i < count; i++) {
     const slot = timeline[i];
-    if (slot.value >= lowMgdl) continue;
+    if (slot.value >= lowest && slot.value <= highest) continue;
     const goesOn = i - last <= SLOTS_IN_A_LOW && slot.index - timeline[last].index === i - last;
-    if (goesOn) dips[dips.length - 1].push(slot);
-    else dips.push([slot]);
+    if (goesOn) groups[groups.length - 1].push(slot);
+    else groups.push([slot]);
     last = i;
   }
-  return dips.flatMap(lowAmong);
+  return groups;
+}
+
+/** `timeline` must be in the order lived. */
+export function findLows(timeline: readonly Slot[], lowMgdl: number): Low[] {
+  return excursions(timeline, lowMgdl, Infinity).flatMap(lowAmong);
 }

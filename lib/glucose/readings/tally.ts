@@ -24,6 +24,7 @@ export interface Tally {
   inRange: number;
   above: number;
   spiked: boolean;
+  /** Of the measured slots alone, since a carried value may come from before the stretch. */
   min: number;
   max: number;
   sum: number;
@@ -35,6 +36,7 @@ export function tallyOf(slots: readonly Slot[], { lowMgdl, highMgdl }: TargetRan
   let measured = 0;
   let below = 0;
   let above = 0;
+  let peak = 0;
   let min = Infinity;
   let max = -Infinity;
   let sum = 0;
@@ -44,12 +46,15 @@ export function tallyOf(slots: readonly Slot[], { lowMgdl, highMgdl }: TargetRan
     const value = slot.value;
     if (value < lowMgdl) below++;
     else if (value > highMgdl) above++;
-    if (slot.measured) measured++;
-    if (value < min) min = value;
-    if (value > max) max = value;
+    if (value > peak) peak = value;
+    if (slot.measured) {
+      measured++;
+      if (value < min) min = value;
+      if (value > max) max = value;
+    }
     sum += value;
     sumOfSquares += value * value;
   }
   const inRange = count - below - above;
-  return { count, measured, below, inRange, above, spiked: max > SPIKE_MGDL, min, max, sum, sumOfSquares };
+  return { count, measured, below, inRange, above, spiked: peak > SPIKE_MGDL, min, max, sum, sumOfSquares };
 }

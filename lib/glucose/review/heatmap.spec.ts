@@ -1,8 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { historyOf, TODAY } from '@/tests/support/fixtures';
-import { heatmapOf } from './heatmap';
+import { historyOf, TODAY, wall } from '@/tests/support/fixtures';
+import { heatBlocksOf, heatRowsOf } from './heatmap';
 
-const weekOf = (valueAt, rules) => heatmapOf(historyOf(6, valueAt, rules), TODAY, 7);
+function weekOf(valueAt, rules) {
+  const history = historyOf(6, valueAt, rules);
+  return { rows: heatRowsOf(history, wall(TODAY, 9), 7), ...heatBlocksOf(history, TODAY, 7) };
+}
+
 const firstCell = (valueAt, rules) => weekOf(valueAt, rules).rows[0].cells[0];
 
 describe('cells', () => {
@@ -33,6 +37,20 @@ describe('cells', () => {
     });
   });
 
+  it('takes its lowest and highest from its own readings, not from one carried in', () => {
+    const values = { 55: 106, 70: 148, 85: 160, 100: 170, 115: 165 };
+    expect(weekOf(({ minute }) => values[minute] ?? null).rows[0].cells[1]).toMatchObject({
+      lowest: 148,
+      highest: 170,
+    });
+  });
+
+  it('is blank, not grey, for an hour still to come', () => {
+    const { date, cells } = weekOf(() => 120).rows[6];
+    expect([date, cells.findIndex(({ blank }) => blank)]).toEqual([TODAY, 10]);
+    expect(weekOf(() => 120, { untilHour: 12 }).rows[6].cells.findIndex(({ blank }) => blank)).toBe(12);
+  });
+
   it('marks a low in a green hour', () => {
     expect(firstCell(({ minute }) => (minute < 15 ? 60 : 140))).toMatchObject({
       level: 'inRange',
@@ -55,6 +73,24 @@ describe('blocks', () => {
       hour < 4 ? (ago === 1 ? 300 : null) : hour >= 12 && hour < 13 ? 200 : 120,
     );
     expect(hardest).toMatchObject({ hour: 11, tir: 0.5, cause: 'highs' });
+  });
+
+  it('need 24 slots', () => {
+    const hardestOf = (slots) =>
+      weekOf(({ ago, minute }) => (ago === 1 && minute < slots * 5 ? 200 : null)).hardest;
+    expect([23, 24].map(hardestOf)).toEqual([null, { hour: 0, slots: 24, tir: 0, cause: 'highs' }]);
+  });
+
+  it('ignore a day that is left out, which keeps its row', () => {
+    const { hardest, rows } = weekOf(({ ago, hour }) => (ago === 1 && hour < 2 ? 300 : 120), {
+      leftOut: [TODAY - 1],
+    });
+    expect([hardest.tir, rows[5].leftOut, rows[4].leftOut, rows[5].cells[0].mean]).toEqual([
+      1,
+      true,
+      false,
+      300,
+    ]);
   });
 
   it('are one and the same when all are equal, and absent without data', () => {

@@ -1,6 +1,13 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { roundHalfUp } from '@/lib/format/numbers';
-import { datesFrom, dayTypeOf, type DayType } from '@/lib/glucose/calendar';
+import {
+  dateOf,
+  datesFrom,
+  dayTypeOf,
+  midnightOf,
+  type DayType,
+  type WallTime,
+} from '@/lib/glucose/calendar';
 import { MIN_SLOTS_IN_AN_HOUR, type History } from '@/lib/glucose/readings/history';
 import { greatest } from '@/lib/glucose/statistics';
 import { levelOf, type Level, type Tally, type TargetRange } from '@/lib/glucose/readings/tally';
@@ -17,11 +24,14 @@ export interface HeatCell {
   lowest: number;
   highest: number;
   hasLow: boolean;
+  /** An hour still to come. */
+  blank: boolean;
 }
 
 export interface HeatRow {
   date: DayNumber;
   dayType: DayType;
+  leftOut: boolean;
   cells: HeatCell[];
 }
 
@@ -34,9 +44,7 @@ export interface HeatBlock {
   cause: 'highs' | 'lows' | 'both' | null;
 }
 
-export interface Heatmap {
-  /** Oldest first. */
-  rows: HeatRow[];
+export interface HeatBlocks {
   /** The same block when all are equal. */
   hardest: HeatBlock | null;
   best: HeatBlock | null;
@@ -44,7 +52,7 @@ export interface Heatmap {
 
 const MIN_SLOTS_IN_A_BLOCK = 24;
 
-function cellOf(hour: Tally, hasLow: boolean, range: TargetRange): HeatCell {
+function cellOf(hour: Tally, hasLow: boolean, isAhead: boolean, range: TargetRange): HeatCell {
   const mean = hour.count >= MIN_SLOTS_IN_AN_HOUR ? roundHalfUp(hour.sum / hour.count) : null;
   return {
     mean,
@@ -53,6 +61,7 @@ function cellOf(hour: Tally, hasLow: boolean, range: TargetRange): HeatCell {
     lowest: hour.min,
     highest: hour.max,
     hasLow,
+    blank: isAhead && hour.count === 0,
   };
 }
 
@@ -72,23 +81,28 @@ function blockAt(hour: number, hoursByDay: readonly Tally[][]): HeatBlock {
   return { hour, slots, tir: (slots - below - above) / slots, cause };
 }
 
-export function heatmapOf(history: History, today: DayNumber, days: HeatmapSpan): Heatmap {
-  const dates = datesFrom(today - days + 1, today);
-  const hoursByDay = dates.map(history.hoursOn);
+/** Oldest first, ending with today. */
+export function heatRowsOf(history: History, now: WallTime, days: HeatmapSpan): HeatRow[] {
+  const lowHours = new Set(history.lows.flatMap(({ slots }) => slots.map(({ time }) => time - (time % 60))));
+  return datesFrom(dateOf(now) - days + 1, dateOf(now)).map((date) => ({
+    date,
+    dayType: dayTypeOf(date),
+    leftOut: history.leftOut.includes(date),
+    cells: history.hoursOn(date).map((tally, hour) => {
+      const start = midnightOf(date) + hour * 60;
+      return cellOf(tally, lowHours.has(start), start > now, history.rules);
+    }),
+  }));
+}
+
+export function heatBlocksOf(history: History, today: DayNumber, days: HeatmapSpan): HeatBlocks {
+  const hoursByDay = datesFrom(today - days + 1, today)
+    .filter((date) => !history.leftOut.includes(date))
+    .map(history.hoursOn);
   const blocks = Array.from({ length: 24 }, (_, hour) => blockAt(hour, hoursByDay));
-  const lowHours = new Set(
-    history.lows.flatMap(({ slots }) => slots.map(({ time }) => Math.floor(time / 60))),
-  );
   const fullest = Math.max(...blocks.map(({ slots }) => slots));
   const competing = blocks.filter(({ slots }) => slots >= MIN_SLOTS_IN_A_BLOCK && slots * 2 >= fullest);
   return {
-    rows: dates.map((date, row) => ({
-      date,
-      dayType: dayTypeOf(date),
-      cells: hoursByDay[row].map((tally, hour) =>
-        cellOf(tally, lowHours.has(date * 24 + hour), history.rules),
-      ),
-    })),
     hardest: greatest(competing, ({ tir }) => -tir) ?? null,
     best: greatest(competing, ({ tir }) => tir) ?? null,
   };

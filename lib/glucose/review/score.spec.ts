@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { historyOf, isWeekend, TODAY } from '@/tests/support/fixtures';
+import { historyOf, isWeekend, TODAY, wall } from '@/tests/support/fixtures';
 import { dayScoreOf, exactPoints, SCORE_PARTS, scoreOf, scoreTrendOf, shownPoints } from './score';
 import { scoreContextOf } from './scoreContext';
 
@@ -83,14 +83,26 @@ describe('context', () => {
 
   it('tells of a low on a day that scores well, and on one with no score', () => {
     expect(contextOf(({ minute }) => (minute < 15 ? 60 : 120))).toMatchObject({
-      lows: 1,
+      lows: [{ minutes: 15 }],
       minutesBelow: 15,
       explanation: { score: 98 },
     });
     expect(contextOf(({ minute }) => (minute < 15 ? 60 : null))).toMatchObject({
-      lows: 1,
+      lows: [{ minutes: 15 }],
       explanation: null,
     });
+  });
+
+  it('times each stretch far above range, without its brief dips', () => {
+    const values = [250, 260, 240, 240, 401, 240, 240, 240, 251];
+    expect(contextOf(({ minute }) => values[minute / 5] ?? 120).spikes).toEqual([
+      { start: wall(TODAY - 1, 0, 5), minutes: 10, highest: 401 },
+      { start: wall(TODAY - 1, 0, 40), minutes: 5, highest: 251 },
+    ]);
+  });
+
+  it('has nothing to say of a day without readings', () => {
+    expect(contextOf(() => null)).toMatchObject({ final: true, coverage: 0, bands: null, explanation: null });
   });
 
   it('compares today so far with the same hours of days of its type', () => {

@@ -2,7 +2,8 @@ import type { DayNumber } from '@/lib/format/dates';
 import { roundHalfUp } from '@/lib/format/numbers';
 import { DAY_MINUTES } from '@/lib/format/times';
 import { datesFrom, dayTypeOf, type DayType } from '@/lib/glucose/calendar';
-import type { History } from '@/lib/glucose/readings/history';
+import type { Interval } from '@/lib/glucose/intervals';
+import { HISTORY_DAYS, type History } from '@/lib/glucose/readings/history';
 import {
   isUsableDay,
   isWellCovered,
@@ -86,6 +87,25 @@ export function dayScoreOf(history: History, date: DayNumber, today: DayNumber):
   };
 }
 
+export interface PastDay {
+  date: DayNumber;
+  /** Null for a date without readings. */
+  figures: DayScore | null;
+  leftOut: boolean;
+}
+
+/** Every date of the interval, newest first. */
+export function pastDaysOf(
+  scores: readonly DayScore[],
+  { first, last }: Interval,
+  leftOut: readonly DayNumber[],
+): PastDay[] {
+  const byDate = new Map(scores.map((day) => [day.date, day]));
+  return datesFrom(first, last)
+    .reverse()
+    .map((date) => ({ date, figures: byDate.get(date) ?? null, leftOut: leftOut.includes(date) }));
+}
+
 export interface ScoreTrend {
   /** The 30 dates before today, oldest first. */
   days: { date: DayNumber; dayType: DayType; score: number | null }[];
@@ -93,7 +113,7 @@ export interface ScoreTrend {
 }
 
 export function scoreTrendOf(scores: readonly DayScore[], today: DayNumber): ScoreTrend {
-  const days = datesFrom(today - 30, today - 1).map((date) => ({
+  const days = datesFrom(today - HISTORY_DAYS, today - 1).map((date) => ({
     date,
     dayType: dayTypeOf(date),
     score: scores.find((day) => day.date === date)?.score ?? null,

@@ -10,11 +10,13 @@ import {
   type WallTime,
 } from '@/lib/glucose/calendar';
 import type { History } from '@/lib/glucose/readings/history';
+import { excursions, type Low } from '@/lib/glucose/readings/lows';
+import { bandsOf, type Bands } from './periods';
 import { dayScoreOf, exactPoints, FULL_POINTS, measuresOf, scoreOf, shownPoints } from './score';
 import type { DayScore, Measures } from './score';
 import { coversSpan, SLOT_MINUTES } from '@/lib/glucose/readings/slots';
 import { greatest, median } from '@/lib/glucose/statistics';
-import { tallyOf, type Tally } from '@/lib/glucose/readings/tally';
+import { SPIKE_MGDL, tallyOf, type Tally } from '@/lib/glucose/readings/tally';
 import { wakeTimeOn, WINDOWS, windowSpan, type WindowName } from '@/lib/glucose/windows';
 
 export type Cause = 'highs' | 'lows' | 'swings';
@@ -32,13 +34,22 @@ export interface ScoreExplanation {
   usual: { score: number; days: number; dayType: DayType } | null;
 }
 
+/** A stretch above the spike line. `minutes` leaves out its brief dips. */
+export interface Spike {
+  start: WallTime;
+  minutes: number;
+  highest: number;
+}
+
 export interface ScoreContext {
   date: DayNumber;
   final: boolean;
   coverage: number;
-  /** Lows count even on a day with too little data for a score. */
-  lows: number;
+  /** These count even on a day with too little data for a score. A low may have begun the day before. */
+  lows: Low[];
+  spikes: Spike[];
   minutesBelow: number;
+  bands: Bands | null;
   explanation: ScoreExplanation | null;
 }
 
@@ -99,7 +110,13 @@ export function scoreContextOf(history: History, date: DayNumber, today: DayNumb
     date,
     final: date < today,
     coverage: day?.coverage ?? 0,
-    lows: history.lowsIn(calendarSpan(date)).length,
+    lows: history.lowsIn(calendarSpan(date)),
+    spikes: excursions(slots, 0, SPIKE_MGDL).map((above) => ({
+      start: above[0].time,
+      minutes: above.length * SLOT_MINUTES,
+      highest: Math.max(...above.map(({ value }) => value)),
+    })),
+    bands: day && bandsOf(slots, history.rules),
     minutesBelow: whole.below * SLOT_MINUTES,
   };
   if (!day || day.score === null) return { ...context, explanation: null };
