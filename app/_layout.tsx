@@ -8,10 +8,10 @@ import { DeleteAll } from '@/components/settings/DeleteAll';
 import { CentredPage } from '@/components/shell/CentredPage';
 import { Shell } from '@/components/shell/Shell';
 import { useStackOptions } from '@/components/shell/SubPage';
-import { Toast } from '@/components/shell/Toast';
+import { Flash } from '@/components/shell/Flash';
 import { launch, runApp } from '@/lib/state/lifecycle';
 import { deleteAllData } from '@/lib/state/settingsActions';
-import { hideToast, useAppState } from '@/lib/state/store';
+import { hideFlash, useAppState } from '@/lib/state/store';
 import { storeKind, useSyncProblem } from '@/lib/state/useProblems';
 import { useSettings } from '@/lib/state/useSettings';
 import { useFontsReady } from '@/lib/ui/fonts';
@@ -73,12 +73,12 @@ function AppShell({ children }: { children: ReactNode }): ReactElement {
   const unit = useSettings((settings) => settings.unit);
   const largerText = useSettings((settings) => settings.largerText);
   const hour24 = useAppState((state) => state.hour24);
-  const toast = useAppState((state) => state.toast);
+  const flash = useAppState((state) => state.flash);
   useEffect(() => SplashScreen.hide(), []);
   return (
     <Shell unit={unit} hour24={hour24} largerText={largerText}>
       {children}
-      {toast && <Toast toast={toast} onDone={hideToast} />}
+      {flash && <Flash flash={flash} onDone={hideFlash} />}
     </Shell>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { PillButton } from '@/components/common/buttons';
 import { Card, ListCard } from '@/components/common/Card';
 import { LinkRow, ToggleRow } from '@/components/common/rows';
-import { Section } from '@/components/common/Section';
+import { Titled } from '@/components/common/Titled';
 import { Note } from '@/components/common/Txt';
 import { ProblemBanner } from '@/components/health/problems';
 import { STORE_NAMES } from '@/components/health/wording';
@@ -43,7 +43,7 @@ export default function Settings(): ReactElement {
         onChange={changeSettings}
         onOpenSettings={openSystemSettings}
       />
-      <Section title="Display">
+      <Titled title="Display">
         <ListCard>
           <ToggleRow
             label="Larger, stronger text"
@@ -51,21 +51,21 @@ export default function Settings(): ReactElement {
             onChange={(largerText) => changeView({ largerText })}
           />
         </ListCard>
-      </Section>
+      </Titled>
       {totals && (
-        <Section title="Sources">
+        <Titled title="Sources">
           <SourceList sources={totals.sources} preferred={settings.preferredSource} onPrefer={preferSource} />
-        </Section>
+        </Titled>
       )}
-      <Section title="Your data">
+      <Titled title="Your data">
         <ProblemBanner {...useSyncProblem()} />
         <Card>
           <DataFacts totals={totals} {...summary} />
           <PillButton kind="outlined" icon="sync" label="Re-sync" busy={syncing} onPress={resync} />
           <DeleteAll storeName={STORE_NAMES[storeKind]} onDelete={deleteAllData} />
         </Card>
-      </Section>
-      <Section title="About">
+      </Titled>
+      <Titled title="About">
         <ListCard>
           <LinkRow icon="help-circle-outline" label="Getting readings in" onPress={openHelp} />
           <LinkRow icon="mail-outline" label="Feedback" onPress={() => router.push('/feedback')} />
@@ -75,7 +75,7 @@ export default function Settings(): ReactElement {
         <Note centred>
           {name} {version}
         </Note>
-      </Section>
+      </Titled>
       <LeaveGuard
         active={form.rangeUnsaved && settings.setupStage === 'done'}
         text="The target range you typed has not been saved."

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/common/Banner';
 import { PillButton } from '@/components/common/buttons';
 import { Card } from '@/components/common/Card';
-import { Section } from '@/components/common/Section';
+import { Titled } from '@/components/common/Titled';
 import { Note, Txt } from '@/components/common/Txt';
 import { sensorCaveats, STORE_NAMES } from '@/components/health/wording';
 import { PreferencesFields } from '@/components/settings/PreferencesFields';
@@ -37,7 +37,7 @@ export default function Setup(): ReactElement {
         />
       )}
       <PreferencesFields form={form} onLimitLeft={form.saveRange} />
-      <Section title="Health access">
+      <Titled title="Health access">
         <Card>
           <Txt>
             The app reads blood glucose from {STORE_NAMES[storeKind]}, and nothing else. It never writes
@@ -51,7 +51,7 @@ export default function Setup(): ReactElement {
           )}
           <PillButton label="Allow access and import" busy={busy} onPress={connect} />
         </Card>
-      </Section>
+      </Titled>
     </Page>
   );
 }

@@ -9,7 +9,7 @@ import { useFormats } from '@/components/common/formats';
 import { Later } from '@/components/common/Later';
 import { Column } from '@/components/common/layout';
 import { LinkRow } from '@/components/common/rows';
-import { Section } from '@/components/common/Section';
+import { Titled } from '@/components/common/Titled';
 import { Note } from '@/components/common/Txt';
 import { ForecastList } from '@/components/forecast/ForecastList';
 import { LowWarning } from '@/components/forecast/marks';
@@ -105,7 +105,7 @@ function FurtherDown(): ReactElement {
         <LinkRow icon="ribbon-outline" label="Track record" onPress={() => router.push('/record')} />
       </ListCard>
       {clear.length > 0 && (
-        <Section title="Insights">
+        <Titled title="Insights">
           {clear.slice(0, MOST_INSIGHTS).map((insight) => (
             <InsightCard
               key={insight.id}
@@ -114,7 +114,7 @@ function FurtherDown(): ReactElement {
               onDismiss={dismissInsight}
             />
           ))}
-        </Section>
+        </Titled>
       )}
       <QuestionsCard day={days[0]} onPress={() => router.push('/questions')} />
       <HowThisWorks paragraphs={forecastMethod(useFormats())} />

@@ -4,7 +4,7 @@ import { ChartCard } from '@/components/charts/ChartCard';
 import { Card } from '@/components/common/Card';
 import { Later } from '@/components/common/Later';
 import { ToggleRow } from '@/components/common/rows';
-import { Section } from '@/components/common/Section';
+import { Titled } from '@/components/common/Titled';
 import { DayEvents } from '@/components/day/DayEvents';
 import { DayStepper } from '@/components/day/DayStepper';
 import { DayWindows } from '@/components/day/DayWindows';
@@ -36,9 +36,9 @@ function DayStory({ date }: { date: DayNumber }): ReactElement {
       <Later>
         <ChartCard plot={day.plot} range={range} now={time} />
         <DayEvents context={context} answers={day.answers} />
-        <Section title="Morning report">
+        <Titled title="Morning report">
           {report ? <ReportCard report={report} /> : <NoReport dueAt={context.final ? null : reportDueAt} />}
-        </Section>
+        </Titled>
         <DayWindows windows={day.windows} />
         <Card>
           <ToggleRow

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Card } from '@/components/common/Card';
 import { useFormats } from '@/components/common/formats';
-import { Legend, type LegendItem } from '@/components/common/Legend';
-import { SectionHead } from '@/components/common/Section';
+import { ColourKey, type KeyItem } from '@/components/common/ColourKey';
+import { TitleLine } from '@/components/common/Titled';
 import { Note } from '@/components/common/Txt';
 import { DISPLAY_LIMITS, isOffScale } from '@/lib/format/glucose';
 import type { WallTime } from '@/lib/glucose/calendar';
@@ -20,13 +20,13 @@ interface ChartCardProps {
   children?: ReactNode;
 }
 
-const BAND_LEGEND: LegendItem[] = [
+const BAND_LEGEND: KeyItem[] = [
   { label: 'Typical day', colour: 'accent', line: true },
   { label: 'Half of days', colour: 'bandInner' },
   { label: 'Most days', colour: 'bandOuter' },
 ];
 
-const ACTUAL_LEGEND: LegendItem[] = [{ label: 'Your readings', colour: 'ink', line: true }];
+const ACTUAL_LEGEND: KeyItem[] = [{ label: 'Your readings', colour: 'ink', line: true }];
 
 function titleOf({ band, actual }: GlucosePlot): string {
   if (band.length === 0) return 'Your readings';
@@ -46,9 +46,9 @@ export function ChartCard({
   if (band.length === 0 && actual.length === 0) return null;
   return (
     <Card>
-      <SectionHead title={title} note={formats.unitLabel} />
+      <TitleLine title={title} note={formats.unitLabel} />
       <GlucoseChart plot={plot} range={range} now={now >= span.start && now < span.end ? now : null} />
-      <Legend
+      <ColourKey
         items={[
           ...(actual.length > 0 ? ACTUAL_LEGEND : []),
           ...(band.length > 0 ? BAND_LEGEND : []),

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useLook } from '@/lib/ui/look';
 import type { Colour } from '@/lib/ui/tokens';
 import { Column, FILL, Row } from './layout';
-import { Swatch } from './Legend';
+import { Swatch } from './ColourKey';
 import { FactRow } from './rows';
 import { Note, Txt } from './Txt';
 

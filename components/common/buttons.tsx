@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
-interface ButtonProps {
+interface ActionProps {
   label: string;
   onPress(): void;
   disabled?: boolean;
@@ -49,7 +49,7 @@ const useStyles = stylesFor(() => ({
 }));
 
 export function PillButton(
-  props: ButtonProps & { kind?: keyof typeof KINDS; icon?: IconName },
+  props: ActionProps & { kind?: keyof typeof KINDS; icon?: IconName },
 ): ReactElement {
   const { kind = 'filled', icon, busy, disabled, ...rest } = props;
   const { palette } = useLook();
@@ -74,7 +74,7 @@ export function PillButton(
 }
 
 export function IconButton(
-  props: ButtonProps & { icon: IconName; colour?: Colour; tick?: boolean; repeatable?: boolean },
+  props: ActionProps & { icon: IconName; colour?: Colour; tick?: boolean; repeatable?: boolean },
 ): ReactElement {
   const { icon, colour = 'accent', busy, ...rest } = props;
   const { palette } = useLook();
@@ -93,7 +93,7 @@ export function TextButton({
   colour = 'accentInk',
   busy,
   ...rest
-}: ButtonProps & { colour?: Colour }): ReactElement {
+}: ActionProps & { colour?: Colour }): ReactElement {
   const { palette } = useLook();
   return (
     <Tappable aria-busy={busy} disabled={busy} style={useStyles().link} {...rest}>

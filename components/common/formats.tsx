@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { formatGlucose, formatGlucoseRange, UNIT_LABELS, type Unit } from '@/lib/format/glucose';
-import { formatHours, formatTime, formatTimeSpan } from '@/lib/format/times';
+import { formatHours, formatClock, formatClockSpan } from '@/lib/format/times';
 
 interface Habits {
   unit: Unit;
@@ -27,9 +27,9 @@ export function FormatsProvider({ unit, hour24, children }: Habits & { children:
       unitLabel: UNIT_LABELS[unit],
       glucose: (mgdl) => formatGlucose(mgdl, unit),
       range: (from, to) => formatGlucoseRange(from, to, unit),
-      time: (minutes) => formatTime(minutes, hour24),
+      time: (minutes) => formatClock(minutes, hour24),
       hours: ({ start, end }) => formatHours(start, end, hour24),
-      span: ({ start, end }) => formatTimeSpan(start, end, hour24),
+      span: ({ start, end }) => formatClockSpan(start, end, hour24),
     }),
     [unit, hour24],
   );

@@ -3,7 +3,7 @@ import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { useFormats } from '@/components/common/formats';
 import { Row } from '@/components/common/layout';
-import { SectionHead } from '@/components/common/Section';
+import { TitleLine } from '@/components/common/Titled';
 import { Note, Txt } from '@/components/common/Txt';
 import { spikeText } from '@/components/forecast/wording';
 import { EventRow, LowRow } from '@/components/lows/EventRow';
@@ -26,7 +26,7 @@ export function DayEvents({
   if (!bands && answered.length === 0) return null;
   return (
     <Card>
-      <SectionHead title="What happened" />
+      <TitleLine title="What happened" />
       {bands && events.length === 0 && <Txt>No lows or spikes in this day’s readings.</Txt>}
       {events.map((event, index) =>
         'lowest' in event ? (

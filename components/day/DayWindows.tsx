@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
-import { SectionHead } from '@/components/common/Section';
+import { TitleLine } from '@/components/common/Titled';
 import { Note, Txt } from '@/components/common/Txt';
 import { WindowRow } from '@/components/forecast/WindowRow';
 import { formatPercent } from '@/lib/format/numbers';
@@ -21,7 +21,7 @@ function InRange({ phase, forecast, outcome }: WindowStatus): ReactElement {
 export function DayWindows({ windows }: { windows: WindowStatus[] }): ReactElement {
   return (
     <Card style={{ gap: 0 }}>
-      <SectionHead title="Parts of the day" note="Forecast → actual, in range" />
+      <TitleLine title="Parts of the day" note="Forecast → actual, in range" />
       {windows.map((status) => (
         <WindowRow key={status.window} status={status}>
           <InRange {...status} />

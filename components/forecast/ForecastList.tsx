@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useFormats } from '@/components/common/formats';
 import { Icon } from '@/components/common/Icon';
 import { Column } from '@/components/common/layout';
-import { SectionHead } from '@/components/common/Section';
+import { TitleLine } from '@/components/common/Titled';
 import { Note, Txt } from '@/components/common/Txt';
 import { clampForDisplay } from '@/lib/format/glucose';
 import type { WindowStatus } from '@/lib/glucose/forecast/windowStatus';
@@ -68,9 +68,9 @@ export function ForecastList({ windows, lastNight, range }: ForecastListProps): 
   const note = `Expected range, ${unitLabel}`;
   return (
     <Column gap="snug">
-      {isNight && <SectionHead title="Tonight" note={note} />}
+      {isNight && <TitleLine title="Tonight" note={note} />}
       {isNight && <ForecastTile status={lastNight} scale={scale} />}
-      <SectionHead title="Forecast" note={isNight ? undefined : note} />
+      <TitleLine title="Forecast" note={isNight ? undefined : note} />
       {windows.map((status) =>
         status.phase === 'passed' || status.phase === 'awaited' ? (
           <PassedWindow key={status.window} status={status} />

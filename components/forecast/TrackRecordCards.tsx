@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { Column, FILL, Row } from '@/components/common/layout';
 import { Message } from '@/components/common/Message';
 import { Meter } from '@/components/common/Meter';
-import { SectionHead } from '@/components/common/Section';
+import { TitleLine } from '@/components/common/Titled';
 import { Note, Txt } from '@/components/common/Txt';
 import { formatPercent, outOf, plural } from '@/lib/format/numbers';
 import { MIN_TRACKED_WINDOWS, type Hits, type TrackRecord } from '@/lib/glucose/forecast/trackRecord';
@@ -59,7 +59,7 @@ export function TrackRecordCards({
     <>
       <Note>{`How ${windows} forecasts from the last ${HISTORY_DAYS} days turned out.`}</Note>
       <Card style={{ gap: GAP.medium }}>
-        <SectionHead title="Spikes" note={`${spikeText(formats)} ${formats.unitLabel}`} />
+        <TitleLine title="Spikes" note={`${spikeText(formats)} ${formats.unitLabel}`} />
         {SKIES.map(([risk, sky]) => (
           <HitRow
             key={risk}
@@ -71,7 +71,7 @@ export function TrackRecordCards({
         ))}
       </Card>
       <Card style={{ gap: GAP.medium }}>
-        <SectionHead title="Lows" />
+        <TitleLine title="Lows" />
         <HitRow
           text="Windows marked for lows had one"
           icon="caret-down"
@@ -88,7 +88,7 @@ export function TrackRecordCards({
         />
       </Card>
       <Card>
-        <SectionHead title="Expected range" />
+        <TitleLine title="Expected range" />
         <Txt>
           It held <Txt bold>{formatPercent(range.within)} of the time</Txt>, and is drawn to hold half.
         </Txt>

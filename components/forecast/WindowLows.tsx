@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { useFormats } from '@/components/common/formats';
 import { FactRow } from '@/components/common/rows';
-import { SectionHead } from '@/components/common/Section';
+import { TitleLine } from '@/components/common/Titled';
 import { formatDate, type DayNumber } from '@/lib/format/dates';
 import { outOf } from '@/lib/format/numbers';
 import { formatDuration } from '@/lib/format/times';
@@ -41,7 +41,7 @@ export function WindowLows({
   const { counted } = WINDOW_WORDS[window];
   return (
     <Card>
-      <SectionHead title={`Lows on ${counted}s like this`} />
+      <TitleLine title={`Lows on ${counted}s like this`} />
       <FactRow name="Had a low" value={outOf(lowDays, basisDays, counted)} />
       {lowPattern && <PatternRows {...lowPattern} />}
       {latest !== null && <FactRow name={`Latest, on any ${counted}`} value={formatDate(latest, 'medium')} />}

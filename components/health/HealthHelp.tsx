@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { PillButton } from '@/components/common/buttons';
 import { Card } from '@/components/common/Card';
-import { Section } from '@/components/common/Section';
+import { Titled } from '@/components/common/Titled';
 import { Topics } from '@/components/common/Topics';
 import { Txt } from '@/components/common/Txt';
 import { ACCESS_STEPS, STORE_NAMES, writerHelp, type StoreKind } from './wording';
@@ -19,15 +19,15 @@ export function HealthHelp({
         Readings travel from your CGM’s app to {STORE_NAMES[kind]}, and from there to this app. Both steps
         need to be on.
       </Txt>
-      <Section title={`1. Into ${STORE_NAMES[kind]}`}>
+      <Titled title={`1. Into ${STORE_NAMES[kind]}`}>
         <Topics topics={writerHelp(kind)} />
-      </Section>
-      <Section title="2. Into this app">
+      </Titled>
+      <Titled title="2. Into this app">
         <Card>
           <Txt>{ACCESS_STEPS[kind]}</Txt>
           <PillButton label="Open Settings" onPress={onOpenSettings} />
         </Card>
-      </Section>
+      </Titled>
     </>
   );
 }

@@ -1,9 +1,10 @@
-import { Activity, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { useFormats } from '@/components/common/formats';
+import { Later } from '@/components/common/Later';
 import { Column } from '@/components/common/layout';
-import { Legend } from '@/components/common/Legend';
+import { ColourKey } from '@/components/common/ColourKey';
 import { Note } from '@/components/common/Txt';
 import type { DayNumber } from '@/lib/format/dates';
 import type { HeatRow } from '@/lib/glucose/review/heatmap';
@@ -29,6 +30,8 @@ interface GridProps {
   onPick(date: DayNumber, hour: number): void;
 }
 
+const HIDDEN = { display: 'none' } as const;
+
 function GridLegend({
   range: { lowMgdl, highMgdl },
   anyLeftOut,
@@ -41,7 +44,7 @@ function GridLegend({
   const veryHigh = Math.max(highMgdl, SPIKE_MGDL);
   return (
     <Column gap="tight" style={{ paddingHorizontal: GRID_PADDING }}>
-      <Legend
+      <ColourKey
         items={[
           {
             label: `Under ${glucose(lowMgdl)}`,
@@ -115,9 +118,11 @@ export function Grid({ rows, days, range, picked, pickedRef, markedHour, onPick 
       </View>
       <View>
         {[...rows].reverse().map((heatRow, index) => (
-          <Activity key={heatRow.date} mode={index < days ? 'visible' : 'hidden'}>
-            <GridRow row={heatRow} onPick={onPick} />
-          </Activity>
+          <View key={heatRow.date} style={index >= days && HIDDEN}>
+            <Later needed={index < days}>
+              <GridRow row={heatRow} onPick={onPick} />
+            </Later>
+          </View>
         ))}
         {marked.map(([hour, hours]) => outline(hour, hours, -1, days * row + 2))}
         {picked && outline(picked.hour, 1, (rows[rows.length - 1].date - picked.date) * row, row, pickedRef)}

@@ -3,12 +3,15 @@ import { Bars } from '@/components/charts/Bars';
 import { Card } from '@/components/common/Card';
 import { Figure } from '@/components/common/Figure';
 import { Column } from '@/components/common/layout';
+import { ColourKey } from '@/components/common/ColourKey';
 import { Heading, Note, Txt } from '@/components/common/Txt';
 import { formatDate, formatDates } from '@/lib/format/dates';
 import { formatPercent, percentOf, plural } from '@/lib/format/numbers';
 import type { Insight } from '@/lib/glucose/insights/types';
 import { WINDOW_WORDS } from '@/lib/glucose/windows';
 import { InsightTags } from './InsightCard';
+
+const COLOURS = ['accent', 'weekendBar'] as const;
 
 export function InsightEvidence({ insight }: { insight: Insight }): ReactElement {
   const { title, detail, evidence, window, couldBeChance, firstSeen } = insight;
@@ -34,11 +37,12 @@ export function InsightEvidence({ insight }: { insight: Insight }): ReactElement
           suffix="%"
           bars={evidence.map(({ tir }, i) => ({
             value: tir * 100,
-            colour: i === 0 ? 'accent' : 'weekendBar',
+            colour: COLOURS[i],
           }))}
-          labels={evidence.map(({ label, tir }) => `${formatPercent(tir)}\n${label}`)}
+          labels={evidence.map(({ tir }) => formatPercent(tir))}
           summary={`Time in range. ${evidence.map(({ label, tir }) => `${label}: ${formatPercent(tir)}.`).join(' ')}`}
         />
+        <ColourKey items={evidence.map(({ label }, i) => ({ label, colour: COLOURS[i] }))} />
       </Card>
       <Card>
         <Heading>Days compared</Heading>

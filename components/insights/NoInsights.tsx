@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Message } from '@/components/common/Message';
 import { MIN_USABLE_DAYS } from '@/lib/glucose/readings/history';
 import { MIN_EFFECT_POINTS } from '@/lib/glucose/insights/compare';
+import { MIN_EVENT_DAYS, MIN_GROUP_DAYS } from '@/lib/glucose/insights/find';
 
 export function NoInsights({ usableDays }: { usableDays: number }): ReactElement {
   if (usableDays < MIN_USABLE_DAYS) {
@@ -11,8 +12,8 @@ export function NoInsights({ usableDays }: { usableDays: number }): ReactElement
   return (
     <Message
       icon="bulb-outline"
-      title="No patterns to show right now"
-      text={`A pattern shows when time in range differs by ${MIN_EFFECT_POINTS} points or more between two groups of at least 4 days. For the daily questions, it takes 3 days of yes and 3 of no.`}
+      title="No clear patterns right now"
+      text={`A pattern shows when time in range differs by ${MIN_EFFECT_POINTS} points or more between two groups of at least ${MIN_GROUP_DAYS} days. For the daily questions, it takes ${MIN_EVENT_DAYS} days each of yes and no.`}
     />
   );
 }

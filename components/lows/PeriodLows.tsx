@@ -8,7 +8,7 @@ import { Later } from '@/components/common/Later';
 import { Column, Row } from '@/components/common/layout';
 import { Message } from '@/components/common/Message';
 import { Chevron } from '@/components/common/rows';
-import { SectionHead } from '@/components/common/Section';
+import { TitleLine } from '@/components/common/Titled';
 import { lowsMethod } from '@/components/forecast/method';
 import { openDay } from '@/components/shell/links';
 import { formatDate } from '@/lib/format/dates';
@@ -60,7 +60,7 @@ export function PeriodLows({
     <>
       <Card>
         <Figure value={plural(lows.length, 'low')} suffix={`${seriousLows} serious`} />
-        <SectionHead title="When they start" />
+        <TitleLine title="When they start" />
         <Bars
           top={2 * Math.ceil(Math.max(...byBlock) / 2)}
           bars={byBlock.map((count) => ({ value: count || null, colour: 'lowLine' }))}

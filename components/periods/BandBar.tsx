@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormats } from '@/components/common/formats';
 import { Row } from '@/components/common/layout';
-import { Legend } from '@/components/common/Legend';
+import { ColourKey } from '@/components/common/ColourKey';
 import { formatPercent } from '@/lib/format/numbers';
 import type { TargetRange } from '@/lib/glucose/readings/tally';
 import { BANDS, type Bands } from '@/lib/glucose/review/periods';
@@ -48,7 +48,7 @@ export function BandBar({
           />
         ))}
       </Row>
-      {withLegend && <Legend items={items} />}
+      {withLegend && <ColourKey items={items} />}
     </>
   );
 }

@@ -39,7 +39,10 @@ export function QuestionsForm({ days, onAnswer, onClose }: QuestionsFormProps): 
           />
         </Labelled>
       ))}
-      <Note>Answers are saved as you tap. Tap one again to take it back.</Note>
+      <Note>
+        Answers are saved as you tap. Tap one again to take it back. Today’s count from tomorrow, once the day
+        is over.
+      </Note>
       <PillButton
         kind={day.answered > 0 ? 'filled' : 'outlined'}
         label={day.answered > 0 ? 'Done' : 'Skip'}

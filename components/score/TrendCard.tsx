@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Bars } from '@/components/charts/Bars';
 import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/layout';
-import { Legend } from '@/components/common/Legend';
+import { ColourKey } from '@/components/common/ColourKey';
 import { Heading, Note } from '@/components/common/Txt';
 import { formatDate } from '@/lib/format/dates';
 import { plural } from '@/lib/format/numbers';
@@ -31,7 +31,7 @@ export const TrendCard = memo(function TrendCard({
             labels={[days[0], days[days.length - 1]].map(({ date }) => formatDate(date, 'short'))}
             summary={`Daily scores: ${plural(scores.length, 'day')} scored, from ${Math.min(...scores)} to ${Math.max(...scores)}, average ${average}.`}
           />
-          <Legend
+          <ColourKey
             items={[
               { label: 'Weekday', colour: COLOURS.weekday },
               { label: 'Weekend', colour: COLOURS.weekend },

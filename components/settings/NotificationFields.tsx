@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { ToggleRow } from '@/components/common/rows';
-import { Section } from '@/components/common/Section';
+import { Titled } from '@/components/common/Titled';
 import { TimeBox } from '@/components/common/TimeBox';
 
 interface Settings {
@@ -26,7 +26,7 @@ export function NotificationFields({
   onOpenSettings,
 }: NotificationFieldsProps): ReactElement {
   return (
-    <Section title="Report and notifications">
+    <Titled title="Report and notifications">
       <Card>
         <TimeBox
           label="Morning report time"
@@ -60,6 +60,6 @@ export function NotificationFields({
           actions={[{ label: 'Open Settings', onPress: onOpenSettings }]}
         />
       )}
-    </Section>
+    </Titled>
   );
 }

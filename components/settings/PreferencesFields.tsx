@@ -3,7 +3,7 @@ import { Card } from '@/components/common/Card';
 import { InputBox } from '@/components/common/InputBox';
 import { Labelled } from '@/components/common/Labelled';
 import { Pair } from '@/components/common/layout';
-import { Section } from '@/components/common/Section';
+import { Titled } from '@/components/common/Titled';
 import { Segments } from '@/components/common/Segments';
 import { TimeBox } from '@/components/common/TimeBox';
 import { Note } from '@/components/common/Txt';
@@ -45,7 +45,7 @@ export function PreferencesFields({ form, onLimitLeft, children }: PreferencesFi
   );
   return (
     <>
-      <Section title="Unit and target range">
+      <Titled title="Unit and target range">
         <Card style={{ gap: GAP.medium }}>
           <Labelled label="Glucose unit">
             <Segments label="Glucose unit" options={UNITS} value={form.unit} onChange={form.setUnit} />
@@ -57,8 +57,8 @@ export function PreferencesFields({ form, onLimitLeft, children }: PreferencesFi
           <Note>In {UNIT_LABELS[form.unit]}. Readings from one limit to the other count as in range.</Note>
           {children}
         </Card>
-      </Section>
-      <Section title="Wake times">
+      </Titled>
+      <Titled title="Wake times">
         <Card style={{ gap: GAP.medium }}>
           <Pair>
             {wake('wakeWeekday', 'Weekdays')}
@@ -66,7 +66,7 @@ export function PreferencesFields({ form, onLimitLeft, children }: PreferencesFi
           </Pair>
           <Note>Your night ends and your morning starts then.</Note>
         </Card>
-      </Section>
+      </Titled>
     </>
   );
 }

@@ -5,7 +5,7 @@ import { feedbackBody, feedbackErrors } from './feedback';
 import { fillGlucosePlaceholders, formatGlucose, formatGlucoseRange, glucosePlaceholder } from './glucose';
 import { formatPercent, parseDecimal, roundHalfUp } from './numbers';
 import { sourceNames } from './sources';
-import { formatAge, formatTime, formatTimeSpan } from './times';
+import { formatAge, formatClock, formatClockSpan } from './times';
 
 describe('glucose', () => {
   it.each([
@@ -77,8 +77,8 @@ describe('numbers', () => {
 
 describe('times and dates', () => {
   it('follows the 12- or 24-hour habit, past midnight too', () => {
-    expect(formatTimeSpan(23 * 60, 25 * 60, true)).toBe('23:00–01:00');
-    expect([0, 435, 720].map((minutes) => formatTime(minutes, false).replace('\u00a0', ' '))).toEqual([
+    expect(formatClockSpan(23 * 60, 25 * 60, true)).toBe('23:00–01:00');
+    expect([0, 435, 720].map((minutes) => formatClock(minutes, false).replace('\u00a0', ' '))).toEqual([
       '12 am',
       '7:15 am',
       '12 pm',

@@ -22,20 +22,20 @@ export function toHhmm(minutes: number): string {
 }
 
 /** `minutes` may run past midnight. On a 12-hour clock, whole hours read "7 am". */
-export function formatTime(minutes: number, hour24: boolean): string {
+export function formatClock(minutes: number, hour24: boolean): string {
   const hhmm = toHhmm(minutes);
   if (hour24) return hhmm;
   const hour = Number(hhmm.slice(0, 2));
   return `${hour % 12 || 12}${hhmm.slice(2).replace(':00', '')}\u00a0${hour < 12 ? 'am' : 'pm'}`;
 }
 
-export function formatTimeSpan(from: number, to: number, hour24: boolean): string {
-  return `${formatTime(from, hour24)}–${formatTime(to, hour24)}`;
+export function formatClockSpan(from: number, to: number, hour24: boolean): string {
+  return `${formatClock(from, hour24)}–${formatClock(to, hour24)}`;
 }
 
 /** Whole hours, briefly: "02–04", or "2–4 am". */
 export function formatHours(from: number, to: number, hour24: boolean): string {
-  return formatTimeSpan(from, to, hour24)
+  return formatClockSpan(from, to, hour24)
     .replace(/:00/g, '')
     .replace(/\s([ap]m)(?=–.*\1)/, '');
 }

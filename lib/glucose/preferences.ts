@@ -6,7 +6,7 @@ import {
   type Unit,
 } from '@/lib/format/glucose';
 import { parseDecimal } from '@/lib/format/numbers';
-import { formatTime, toMinutes } from '@/lib/format/times';
+import { formatClock, toMinutes } from '@/lib/format/times';
 import type { TargetRange } from '@/lib/glucose/readings/tally';
 import { NIGHT_STARTS, type WakeTimes } from './windows';
 
@@ -31,7 +31,7 @@ export interface PreferencesForm {
 
 export function wakeTimeError(hhmm: string, hour24: boolean): string | null {
   if (toMinutes(hhmm) < NIGHT_STARTS) return null;
-  return `Choose a time before ${formatTime(NIGHT_STARTS, hour24)}, when the overnight window starts.`;
+  return `Choose a time before ${formatClock(NIGHT_STARTS, hour24)}, when the overnight window starts.`;
 }
 
 export interface RangeText {

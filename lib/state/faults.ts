@@ -1,5 +1,5 @@
 import { StorageError } from '@/lib/storage/errors';
-import { getState, setState, showToast, type Fault } from './store';
+import { getState, setState, showFlash, type Fault } from './store';
 
 function faultOf(error: unknown): Fault {
   let root = error;
@@ -26,7 +26,7 @@ const CAUSES: Record<Fault['kind'], string> = {
 
 /** Says what did not happen, and why, after an attempt has failed. */
 export function explainFailure(what: string): void {
-  showToast({ text: `${what}: ${CAUSES[getState().fault?.kind ?? 'program']}.` });
+  showFlash({ text: `${what}: ${CAUSES[getState().fault?.kind ?? 'program']}.` });
 }
 
 /** As `attempt`, for something the user has just done. */
@@ -37,6 +37,6 @@ export async function attemptSave(work: () => Promise<unknown>): Promise<boolean
 }
 
 export function noteNotificationFailure(): void {
-  if (getState().notifications !== 'failed') showToast({ text: 'Notifications could not be updated.' });
+  if (getState().notifications !== 'failed') showFlash({ text: 'Notifications could not be updated.' });
   setState({ notifications: 'failed' });
 }

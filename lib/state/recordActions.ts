@@ -10,7 +10,7 @@ import type { Edit } from '@/lib/sync/edits';
 import { attempt, attemptSave } from './faults';
 import { sync } from './services';
 import { changeView } from './settingsActions';
-import { getState, setState, showToast } from './store';
+import { getState, setState, showFlash } from './store';
 import { recompute } from './syncActions';
 
 async function showEntries(records: Records): Promise<void> {
@@ -36,12 +36,12 @@ export function restoreInsights(ids: string[]): void {
 
 export async function dismissInsight({ id }: Insight): Promise<void> {
   if (!(await save({ of: 'insights', ids: [id], action: 'dismiss' }))) return;
-  showToast({ text: `Hidden for ${DISMISSAL_DAYS} days.`, undo: () => restoreInsights([id]) });
+  showFlash({ text: `Hidden for ${DISMISSAL_DAYS} days.`, undo: () => restoreInsights([id]) });
 }
 
 export async function setDayLeftOut(date: DayNumber, leftOut: boolean): Promise<void> {
   if (!(await save({ of: 'day', date, leftOut }))) return;
-  showToast({
+  showFlash({
     text: `${formatDate(date, 'medium')} is ${leftOut ? '' : 'no longer '}left out.`,
     undo: () => void save({ of: 'day', date, leftOut: !leftOut }),
   });
@@ -51,7 +51,7 @@ export async function setDayLeftOut(date: DayNumber, leftOut: boolean): Promise<
 export function saveAnswer(date: DayNumber, question: Question, answer: boolean | null): void {
   if (answerableDates(phoneDateAt(phoneClock.now())).includes(date))
     void save({ of: 'answer', date, question, answer });
-  else showToast({ text: 'That day can no longer be edited.' });
+  else showFlash({ text: 'That day can no longer be edited.' });
 }
 
 export function noteQuestionsShown(date: DayNumber): void {

@@ -4,7 +4,7 @@ import type { Settings } from '@/lib/storage/settings';
 import { stopBackgroundRefresh } from './backgroundTask';
 import { attempt, attemptSave, explainFailure, noteNotificationFailure } from './faults';
 import { sync } from './services';
-import { initialState, setState, showToast } from './store';
+import { initialState, setState, showFlash } from './store';
 import { recompute } from './syncActions';
 import { currentSettings } from './useSettings';
 
@@ -33,7 +33,7 @@ export async function changeSettings(change: Partial<Settings>, confirmation?: s
   void planNotifications({ ask: Boolean(change.notifyReport || change.notifyInsights) });
   void recompute().then((applied) => {
     if (!applied) explainFailure('Saved, but your figures may not follow it yet');
-    else if (confirmation) showToast({ text: confirmation });
+    else if (confirmation) showFlash({ text: confirmation });
   });
   return true;
 }

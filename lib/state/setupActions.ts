@@ -1,5 +1,9 @@
 import { phoneClock } from '@/lib/device/clock';
+import { toDateKey } from '@/lib/format/dates';
+import { dateOf, wallTimeAt } from '@/lib/glucose/calendar';
+import { areQuestionsDue } from '@/lib/glucose/insights/questions';
 import type { HealthFailure } from '@/lib/health/types';
+import type { Settings } from '@/lib/storage/settings';
 import { startBackgroundRefresh } from './backgroundTask';
 import { changeSettings, planNotifications } from './settingsActions';
 import { getState } from './store';
@@ -15,6 +19,12 @@ export function acceptNotice(): Promise<boolean> {
   });
 }
 
+/** Someone who sets up in the evening sees their first Today without the questions over it. */
+function sparedQuestions(): Partial<Settings> {
+  const time = wallTimeAt(phoneClock.now());
+  return areQuestionsDue(time, null, []) ? { questionsShownOn: toDateKey(dateOf(time)) } : {};
+}
+
 /** A failed import that stored readings opens the app on them, and later syncs bring the rest. */
 export async function runFirstImport({ asked = false } = {}): Promise<void> {
   const result = await refresh();
@@ -22,7 +32,7 @@ export async function runFirstImport({ asked = false } = {}): Promise<void> {
   if (result?.failure !== null && !getState().snapshot?.lately.newest) {
     if (NEEDS_ACCESS.includes(result?.failure)) await changeSettings({ setupStage: 'access' });
     if (asked) tellOutcome(result);
-  } else if (await changeSettings({ setupStage: 'done' })) {
+  } else if (await changeSettings({ setupStage: 'done', ...sparedQuestions() })) {
     await startBackgroundRefresh();
     await planNotifications({ ask: true });
   }

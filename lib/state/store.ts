@@ -5,7 +5,7 @@ import type { Snapshot } from '@/lib/storage/snapshot';
 import type { StorageFailure } from '@/lib/storage/errors';
 import type { ImportProgress } from '@/lib/sync/types';
 
-export interface ToastMessage {
+export interface FlashMessage {
   text: string;
   undo?(): void;
   offersHelp?: boolean;
@@ -29,7 +29,7 @@ export interface AppState {
   healthFailure: HealthFailure | null;
   fault: Fault | null;
   notifications: 'working' | 'refused' | 'failed';
-  toast: ToastMessage | null;
+  flash: FlashMessage | null;
 }
 
 export function initialState(): AppState {
@@ -43,7 +43,7 @@ export function initialState(): AppState {
     healthFailure: null,
     fault: null,
     notifications: 'working',
-    toast: null,
+    flash: null,
   };
 }
 
@@ -69,10 +69,10 @@ export function useAppState<T>(select: (state: AppState) => T): T {
   return useSyncExternalStore(subscribe, () => select(state));
 }
 
-export function showToast(toast: ToastMessage): void {
-  setState({ toast });
+export function showFlash(flash: FlashMessage): void {
+  setState({ flash });
 }
 
-export function hideToast(): void {
-  setState({ toast: null });
+export function hideFlash(): void {
+  setState({ flash: null });
 }

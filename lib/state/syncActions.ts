@@ -6,7 +6,7 @@ import type { RefreshOptions } from '@/lib/sync/createSync';
 import type { ImportResult } from '@/lib/sync/types';
 import { attempt, explainFailure } from './faults';
 import { showStored, sync } from './services';
-import { getState, setState, showToast } from './store';
+import { getState, setState, showFlash } from './store';
 import { syncOutcome } from './syncOutcome';
 
 /** Runs work that ends in an analysis. Should it fail, what is stored still shows, beside the fault. */
@@ -43,7 +43,7 @@ export async function refresh(options?: RefreshOptions): Promise<ImportResult | 
 
 export function tellOutcome(result: ImportResult | null): void {
   const { snapshot, fault, now } = getState();
-  if (result) showToast(syncOutcome(result, snapshot?.lately.newest ?? null, now));
+  if (result) showFlash(syncOutcome(result, snapshot?.lately.newest ?? null, now));
   else if (fault) explainFailure('The sync did not finish');
 }
 
@@ -65,5 +65,5 @@ export function reconnect(): Promise<void> {
 }
 
 export function openHealthSettings(): void {
-  healthStore.openSettings().catch(() => showToast({ text: 'Settings could not be opened from here.' }));
+  healthStore.openSettings().catch(() => showFlash({ text: 'Settings could not be opened from here.' }));
 }

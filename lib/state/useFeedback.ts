@@ -3,7 +3,7 @@ import { appInfo } from '@/lib/device/appInfo';
 import { copyText } from '@/lib/device/clipboard';
 import { composeMail, openMailLink, type MailResult } from '@/lib/device/mail';
 import { feedbackBody, feedbackErrors, type FeedbackText } from '@/lib/format/feedback';
-import { showToast } from './store';
+import { showFlash } from './store';
 
 export interface FeedbackForm {
   text: FeedbackText;
@@ -20,7 +20,7 @@ export interface FeedbackForm {
 
 async function copy(name: string, text: string): Promise<void> {
   const copied = await copyText(text).catch(() => false);
-  showToast({ text: copied ? `${name} copied.` : `${name} could not be copied.` });
+  showFlash({ text: copied ? `${name} copied.` : `${name} could not be copied.` });
 }
 
 export function useFeedback(): FeedbackForm {

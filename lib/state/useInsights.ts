@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { visibleInsights } from '@/lib/glucose/insights/lifecycle';
+import { hiddenInsights, visibleInsights } from '@/lib/glucose/insights/lifecycle';
 import type { Insight } from '@/lib/glucose/insights/types';
 import { useSnapshot } from './useSnapshot';
 
@@ -7,6 +7,7 @@ export interface InsightsView {
   /** Pinned, or not tagged "Could be chance". */
   clear: Insight[];
   chance: Insight[];
+  hidden: ReturnType<typeof hiddenInsights>;
   usableDays: number;
 }
 
@@ -15,6 +16,11 @@ export function useInsights(): InsightsView {
   return useMemo(() => {
     const visible = visibleInsights(insights, today);
     const clear = visible.filter(({ pinned, couldBeChance }) => pinned || !couldBeChance);
-    return { clear, chance: visible.slice(clear.length), usableDays: history.usableBefore(today).length };
+    return {
+      clear,
+      chance: visible.slice(clear.length),
+      hidden: hiddenInsights(insights, today),
+      usableDays: history.usableBefore(today).length,
+    };
   }, [insights, history, today]);
 }

@@ -1,5 +1,15 @@
 import { describe, expect, it } from 'vitest';
-import { at, HOUR, MINUTE, TODAY, weekendLunches } from '@/tests/support/fixtures';
+import { weekdayOf } from '@/lib/glucose/calendar';
+import {
+  at,
+  HOUR,
+  isWeekend,
+  samplesOf,
+  scatteredLunches,
+  MINUTE,
+  TODAY,
+  weekendLunches,
+} from '@/tests/support/fixtures';
 import { importedAt } from '@/tests/support/stored';
 
 const reportOf = async (app) => (await app.snapshot()).reports[0];
@@ -41,8 +51,8 @@ describe('the morning report', () => {
 
 describe('insights', () => {
   /** An app whose next look at the store, from 10:00 plus a minute, brings the day that makes an insight. */
-  async function aboutToFind(firstSync = at(TODAY, 10)) {
-    const late = weekendLunches(11).map((sample, i) => ({
+  async function aboutToFind(firstSync = at(TODAY, 10), samples = weekendLunches(11)) {
+    const late = samples.map((sample, i) => ({
       ...sample,
       arrivesAt: i < 288 ? firstSync + MINUTE : undefined,
     }));
@@ -60,6 +70,57 @@ describe('insights', () => {
     await app.storage.settings.change({ highMgdl: 230 });
     await app.sync.recompute();
     expect(await weekpartsIn(app)).toMatchObject([{ state: 'expired' }]);
+  });
+
+  it('that could be chance bring no notification', async () => {
+    const { app, resyncAt } = await aboutToFind(at(TODAY, 10), scatteredLunches());
+    await app.storage.settings.change({ notifyInsights: true });
+    await resyncAt(at(TODAY, 12));
+    expect([await weekpartsIn(app), app.scheduler.scheduled]).toMatchObject([[{ couldBeChance: true }], []]);
+  });
+
+  it('of day similarity keep a pin on the next day, without a near twin', async () => {
+    // Wednesdays are like Tuesdays and Thursdays, which are not like each other.
+    const bases = { 2: 100, 3: 112, 4: 124 };
+    const samples = samplesOf(
+      28,
+      ({ date, hour }) => {
+        const base = bases[weekdayOf(date)];
+        return base && hour >= 11 && hour < 14 ? 220 : (base ?? 170);
+      },
+      48,
+    );
+    const app = await importedAt(samples, at(TODAY, 8));
+    const shown = async () =>
+      (await app.snapshot()).insights.filter(
+        ({ type, state }) => type === 'similarDay' && state !== 'expired',
+      );
+    const [{ id }] = await shown();
+    await app.sync.save({ of: 'insights', ids: [id], action: 'pin' });
+    await app.syncAt(at(TODAY + 1, 8));
+    expect(await shown()).toMatchObject([{ id, subject: '234', state: 'pinned' }]);
+    await app.sync.save({ of: 'insights', ids: [id], action: 'unpin' });
+    await app.syncAt(at(TODAY + 1, 10));
+    expect(await shown()).toMatchObject([{ subject: '34', state: 'active' }]);
+  });
+
+  it('follow an answer and a left-out day at once', async () => {
+    const app = await importedAt(weekendLunches(14), at(TODAY, 8));
+    const after = async (...edits) => {
+      for (const edit of edits) expect(await app.sync.save(edit)).toBe(true);
+      await app.sync.recompute();
+      const { insights, forecasts } = await app.snapshot();
+      return [
+        insights.flatMap(({ type, state }) => (state === 'active' ? type : [])),
+        forecasts.at(-1).basisDays,
+      ];
+    };
+    const answers = [1, 2, 3, 4, 5, 10].flatMap((ago) => [
+      { of: 'answer', date: TODAY - ago, question: 'alcohol', answer: isWeekend(TODAY - ago) },
+      { of: 'answer', date: TODAY - ago, question: 'illness', answer: false },
+    ]);
+    expect(await after(...answers)).toEqual([['weekpart', 'event'], 14]);
+    expect(await after({ of: 'day', date: TODAY - 3, leftOut: true })).toEqual([['newShift'], 13]);
   });
 
   it.each([

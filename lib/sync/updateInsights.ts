@@ -19,7 +19,13 @@ export async function updateInsights(
   const history = await records.days.historyFor(today, today, rules);
   const answers = await records.answers.between(history.usableBefore(today)[0] ?? today, today);
   const stored = await records.insights.all();
-  const insights = reconcile(stored, findPatterns(history, answers, today), now, newId);
+  const findings = findPatterns(
+    history,
+    answers,
+    today,
+    stored.filter(({ pinned }) => pinned),
+  );
+  const insights = reconcile(stored, findings, now, newId);
   await records.insights.replaceAll(insights);
   await records.progress.change({ insightsAt: now });
   // When they were asked for at once, the user is in the app and sees them.

@@ -25,8 +25,8 @@ const TEXT = {
   goodInk: ['goodWash'],
   warnInk: ['warnWash'],
   onAccent: ['accent'],
-  onToast: ['toast'],
-  toastAction: ['toast'],
+  onFlash: ['flash'],
+  flashAction: ['flash'],
 };
 
 const SHAPES = {

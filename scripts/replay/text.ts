@@ -1,13 +1,13 @@
 import { formatGlucoseRange } from '@/lib/format/glucose';
 import { formatPercent } from '@/lib/format/numbers';
-import { formatTimeSpan } from '@/lib/format/times';
+import { formatClockSpan } from '@/lib/format/times';
 import type { Block, Period, Summary } from './summary';
 
 const NO_DATA = 'not enough data';
 
 function blockText(block: Block): string {
   return block
-    ? `${formatTimeSpan(block.hour * 60, block.hour * 60 + 120, true)}, ${formatPercent(block.tir)} in range`
+    ? `${formatClockSpan(block.hour * 60, block.hour * 60 + 120, true)}, ${formatPercent(block.tir)} in range`
     : NO_DATA;
 }
 

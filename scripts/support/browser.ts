@@ -34,6 +34,9 @@ export async function setTextScale(page: Page, scale: number): Promise<void> {
   }`);
 }
 
+/** A second tap on the same spot counts only after this long. */
+export const BETWEEN_TAPS_MS = 400;
+
 export async function acceptNotice(page: Page): Promise<void> {
   await page.getByRole('checkbox', { name: 'I understand' }).click();
   await page.getByRole('button', { name: 'Continue' }).click();

@@ -4,7 +4,15 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { NO_ANSWERS } from '@/lib/glucose/insights/questions';
 import { appStorage } from '@/lib/storage/appStorage';
-import { at, isWeekend, MINUTE, samplesOf, TODAY, weekendLunches } from '@/tests/support/fixtures';
+import {
+  at,
+  isWeekend,
+  MINUTE,
+  samplesOf,
+  scatteredLunches,
+  TODAY,
+  weekendLunches,
+} from '@/tests/support/fixtures';
 import { phone } from './phone';
 import { acceptNotice, install, level, open, pickTime, settle, setUp, tap, waitUntil } from './user';
 
@@ -230,6 +238,37 @@ describe('everyday use', () => {
     await tap('Skip');
     await waitUntil(at(TODAY, 19));
     expect(screen).toHavePathname('/');
+  });
+
+  it('keeps the questions off a first Today in the evening, and says when answers count', async () => {
+    await setUp(level(2), { now: at(TODAY, 19) });
+    await settle();
+    expect(screen).toHavePathname('/');
+    await waitUntil(at(TODAY + 1, 19));
+    expect(screen.getByText(/Today’s count from tomorrow/)).toBeOnTheScreen();
+  });
+
+  it('says how many insights are hidden, and brings them back', async () => {
+    await setUp(weekendLunches(21));
+    await tap('Insights');
+    await tap(`Dismiss: ${WEEKEND_INSIGHT}`);
+    expect(screen.getByText('1 insight hidden')).toBeOnTheScreen();
+    expect(screen.queryByText(/No clear patterns/)).toBeNull();
+    await tap('Show again');
+    expect(screen.getByText(WEEKEND_INSIGHT)).toBeOnTheScreen();
+  });
+
+  it('keeps an insight that could be chance off Today, and folded on its tab, until it is pinned', async () => {
+    await setUp(scatteredLunches());
+    const isShown = () => screen.queryByText(WEEKEND_INSIGHT) !== null;
+    const shownAfter = async (label) => (await tap(label), isShown());
+    expect([isShown(), await shownAfter('Insights'), await shownAfter(/that could be chance$/)]).toEqual([
+      false,
+      false,
+      true,
+    ]);
+    await tap(`Pin: ${WEEKEND_INSIGHT}`);
+    expect(await shownAfter('Today')).toBe(true);
   });
 
   it('opens the screen of a tapped notification', async () => {

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { completeSetup } from '@/scripts/support/browser';
-import { glucoseChart, openMorning, openPreview } from './user';
+import { button, glucoseChart, openMorning, openPreview } from './user';
 
 /** Runs in the page. Where the limit lines, the median and the bands lie on the screen. */
 function measure(chart: Element) {
@@ -50,3 +50,17 @@ for (const { unit, mgdlPerUnit, toleranceMgdl } of UNITS) {
     }).toPass({ timeout: 10_000 });
   });
 }
+
+test('a chart is read by touch, and by steps', async ({ page }) => {
+  await openPreview(page);
+  await completeSetup(page);
+  await openMorning(page);
+  const { width } = (await glucoseChart(page).boundingBox())!;
+  await glucoseChart(page).tap({ position: { x: width / 4 + 2, y: 80 } });
+  const readout = page.getByRole('status');
+  await expect(readout).toHaveText(
+    /^08:00 · \d+.mg\/dLUsually \d+–\d+\sA low in this hour on \d+ of 21 days$/,
+  );
+  await button(page, 'Later').dblclick();
+  await expect(readout).toHaveText(/^08:30/);
+});

@@ -3,6 +3,7 @@ import { acceptNotice, allowAccess, completeSetup } from '@/scripts/support/brow
 import {
   button,
   glucoseChart,
+  goBack,
   heading,
   openMorning,
   openPreview,
@@ -13,8 +14,6 @@ import {
 
 /** Walks through the app, and stops for `inspect` at each screen. */
 type Tour = (page: Page, inspect: (screen: string) => Promise<void>) => Promise<void>;
-
-const goBack = (page: Page): Promise<void> => button(page, 'Back').click();
 
 export const TOURS: Record<string, Tour> = {
   async 'the tabs and their details'(page, inspect) {
@@ -44,9 +43,29 @@ export const TOURS: Record<string, Tour> = {
     await inspect('Day Detail');
   },
 
-  async 'the questions and the settings'(page, inspect) {
-    await openPreview(page);
+  async 'the period and the track record'(page, inspect) {
+    await openPreview(page, '?feed=dexcom');
     await completeSetup(page);
+    await inspect('Today with a late feed');
+    await button(page, 'Track record').click();
+    await heading(page, 'Track record').waitFor();
+    await button(page, 'How this works').click();
+    await inspect('Track record');
+    await goBack(page);
+    await openTab(page, 'Heatmap');
+    await button(page, 'All figures').click();
+    await glucoseChart(page).waitFor();
+    await inspect('All figures');
+    await goBack(page);
+    await button(page, / lows$/).click();
+    await heading(page, 'Lows').waitFor();
+    await inspect('Lows');
+  },
+
+  async 'the questions and the settings'(page, inspect) {
+    await openPreview(page, '?feed=faulty');
+    await completeSetup(page);
+    await inspect('Today with notices');
     await button(page, /^Daily questions\./).click();
     await button(page, 'Skip').click({ trial: true });
     await inspect('Questions');
@@ -54,7 +73,7 @@ export const TOURS: Record<string, Tour> = {
     await button(page, 'Settings').click();
     await heading(page, 'Settings').waitFor();
     await inspect('Settings');
-    for (const title of ['Getting readings in', 'Feedback', 'Disclaimer']) {
+    for (const title of ['Getting readings in', 'Feedback', 'Privacy', 'Disclaimer']) {
       await page.getByLabel(title, { exact: true }).click();
       await heading(page, title).waitFor();
       await inspect(title);
@@ -83,6 +102,15 @@ export const TOURS: Record<string, Tour> = {
     await inspect('Today while learning');
     await openTab(page, 'Insights');
     await inspect('Insights while learning');
+    for (const [path, title] of Object.entries({
+      figures: 'All figures',
+      lows: 'Lows',
+      record: 'Track record',
+    })) {
+      await page.goto(`/${path}`);
+      await heading(page, title).waitFor();
+      await inspect(`${title} with little data`);
+    }
     await page.goto('/?days=4&store=revoked');
     await shownText(page, 'Health access is off').waitFor();
     await inspect('Today with access revoked');
@@ -93,6 +121,8 @@ export const TOURS: Record<string, Tour> = {
 export async function settle(page: Page): Promise<void> {
   await page.evaluate(async () => {
     await document.fonts.ready;
+    // What is out of sight is drawn a frame after the rest.
+    await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
     const ending = document
       .getAnimations()
       .filter(({ effect }) => effect?.getTiming().iterations !== Infinity);

@@ -1,8 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
-import { PREVIEW_TIME } from '@/scripts/support/browser';
+import { BETWEEN_TAPS_MS, PREVIEW_TIME } from '@/scripts/support/browser';
 
-export async function openPreview(page: Page, query = ''): Promise<void> {
-  await page.clock.setSystemTime(PREVIEW_TIME);
+export async function openPreview(page: Page, query = '', time = PREVIEW_TIME): Promise<void> {
+  await page.clock.setSystemTime(time);
   await page.goto(`/${query}`);
 }
 
@@ -26,7 +26,7 @@ export async function openTab(page: Page, name: string): Promise<void> {
 
 export async function openMorning(page: Page): Promise<void> {
   await button(page, /^Morning\./).click();
-  await heading(page, /^Morning, /).waitFor();
+  await heading(page, 'Morning').waitFor();
   await glucoseChart(page).waitFor();
 }
 
@@ -40,4 +40,9 @@ export async function tapHeatmapCell(page: Page): Promise<void> {
 
 export function glucoseChart(page: Page): Locator {
   return page.getByRole('img', { name: /^Glucose chart/ });
+}
+
+export async function goBack(page: Page): Promise<void> {
+  await button(page, 'Back').click();
+  await page.waitForTimeout(BETWEEN_TAPS_MS);
 }

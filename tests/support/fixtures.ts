@@ -57,6 +57,12 @@ export const samplesOf = (days, valueAt, untilHour = 0) =>
 export const weekendLunches = (days) =>
   samplesOf(days, ({ date, hour }) => (isWeekend(date) && hour >= 11 && hour < 14 ? 220 : 120), 24);
 
+/** As `weekendLunches`, but the days vary so much that it could be chance. */
+export const scatteredLunches = () =>
+  samplesOf(11, ({ date, ago, hour }) =>
+    hour >= 11 && hour < 11 + 2 * (ago % 2) + isWeekend(date) ? 220 : 120,
+  );
+
 export const fromDexcom = (samples) =>
   samples.map((sample) => ({
     ...sample,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ChartCard } from '@/components/charts/ChartCard';
 import { Card } from '@/components/common/Card';
 import { useFormats } from '@/components/common/formats';
-import { SectionHead } from '@/components/common/Section';
+import { TitleLine } from '@/components/common/Titled';
 import { Note } from '@/components/common/Txt';
 import { WindowMethod } from '@/components/forecast/WindowMethod';
 import { ForecastSummary } from '@/components/forecast/ForecastSummary';
@@ -31,7 +31,7 @@ function WindowDetail({ date, window }: { date: DayNumber; window: WindowName })
       <Note>{`${formatPastDate(date, today)}${status.phase === 'asleep' ? '' : `, ${formats.span(span)}`}`}</Note>
       {(isOver || lows.length > 0) && (
         <Card>
-          <SectionHead title={status.phase === 'passed' ? 'How it went' : 'So far'} />
+          <TitleLine title={status.phase === 'passed' ? 'How it went' : 'So far'} />
           {lows.map((low) => (
             <LowRow key={low.slots[0].index} low={low} />
           ))}

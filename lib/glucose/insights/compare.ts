@@ -5,10 +5,11 @@ import { atLeast, mean, tStatistic } from '@/lib/glucose/statistics';
 import { WINDOW_WORDS, type WindowName } from '@/lib/glucose/windows';
 import type { EvidenceGroup, Finding, InsightType } from './types';
 
-/** One window's time in range on one day. */
+/** One window's time in and below range on one day. */
 export interface DayTir {
   date: DayNumber;
   tir: number;
+  tbr: number;
 }
 
 export const MIN_EFFECT_POINTS = 15;
@@ -44,6 +45,18 @@ export function priorityOf(effectSize: number, supportingDays: number): number {
   return roundHalfUp(effectSize * supportingDays);
 }
 
+/** 1 for "more often", −1 for "less often", and 0 once damaged evidence has been cleared. */
+export function directionOf({ evidence }: Finding): number {
+  return Math.sign(evidence[0].tir - evidence[1].tir);
+}
+
+/** Which side of the range accounts for more of the gap in time in range between two groups. */
+export function causeSentence(a: readonly DayTir[], b: readonly DayTir[]): string {
+  const gapIn = (share: 'tir' | 'tbr'): number =>
+    mean(a.map((day) => day[share])) - mean(b.map((day) => day[share]));
+  return `The difference is mostly ${atLeast(-gapIn('tbr') / gapIn('tir'), 0.5) ? 'lows' : 'highs'}.`;
+}
+
 /** The wording says what went together, never what caused what. */
 export function compareSides(window: WindowName, comparison: Comparison): Finding | null {
   const { type, subject = '', minDays, when, sides } = comparison;
@@ -61,7 +74,7 @@ export function compareSides(window: WindowName, comparison: Comparison): Findin
     window,
     subject,
     title: `${capitalise(WINDOW_WORDS[window].plural)} are in range ${difference > 0 ? 'more' : 'less'} often ${when}`,
-    detail: `Time in range was ${first}, and ${second}.`,
+    detail: `Time in range was ${first}, and ${second}. ${causeSentence(a.days, b.days)}`,
     effectSize,
     priority: priorityOf(effectSize, a.days.length + b.days.length),
     couldBeChance: !atLeast(tStatistic(tirsOf(a.days), tirsOf(b.days)), MIN_T_STATISTIC),

@@ -26,7 +26,8 @@ describe('weekday and weekend', () => {
       expect.objectContaining({
         window: 'morning',
         title: 'Mornings are in range less often at weekends',
-        detail: 'Time in range was 85% on 4 weekend days, and 100% on 10 weekdays.',
+        detail:
+          'Time in range was 85% on 4 weekend days, and 100% on 10 weekdays. The difference is mostly highs.',
         effectSize: expect.closeTo(15, 9),
         priority: 15 * 14,
         couldBeChance: false,
@@ -47,6 +48,20 @@ describe('weekday and weekend', () => {
     expect(noisy.couldBeChance).toBe(true);
   });
 
+  it('is clear from a t statistic of 3', () => {
+    // With 4 and 10 days that lie 8 slots either side of their means, t is the gap in slots ÷ 5.11.
+    const isChance = (gap) =>
+      morningPatterns('weekpart', 14, ({ date, ago }) => (isWeekend(date) ? gap : 0) + (ago % 2) * 16)[0]
+        .couldBeChance;
+    expect([15, 16].map(isChance)).toEqual([true, false]);
+  });
+
+  it('says when the difference is lows', () => {
+    const base = ({ date, hour }) => (isWeekend(date) && hour >= 10 && hour < 11 ? 60 : 170);
+    const [{ detail }] = morningPatterns('weekpart', 14, ({ date }) => (isWeekend(date) ? 30 : 20), { base });
+    expect(detail).toMatch(/mostly lows\.$/);
+  });
+
   it('counts a day only where the window is 70% covered', () => {
     const base = ({ ago, hour }) => (ago === 3 && hour >= 9 && hour < 11 ? null : 170);
     expect(morningPatterns('weekpart', 14, ({ date }) => (isWeekend(date) ? 20 : 0), { base })).toEqual([]);
@@ -60,6 +75,12 @@ describe('new shift', () => {
     expect(find(11, 9)).toMatchObject([{ evidence: [{ days: { length: 7 } }, { days: { length: 4 } }] }]);
   });
 
+  it('ends once its days are no longer all within the last 14 dates', () => {
+    const afterBreak = (days) =>
+      morningPatterns('newShift', 20, ({ ago }) => (ago <= days ? null : ago <= days + 7 ? 30 : 0));
+    expect([6, 7].map((days) => afterBreak(days).length)).toEqual([1, 0]);
+  });
+
   it('does not at 13 points, or against 3 earlier days', () => {
     expect([find(11, 8), find(10, 30)]).toEqual([[], []]);
   });
@@ -68,7 +89,13 @@ describe('new shift', () => {
 describe('long-standing trend', () => {
   it('shows when each of 4 blocks trails by 15 points', () => {
     expect(morningPatterns('longTrend', 28, () => 9)).toMatchObject([
-      { window: 'morning', priority: 15 * 28 },
+      {
+        window: 'morning',
+        priority: 15 * 28,
+        couldBeChance: false,
+        detail:
+          'Time in range was 85% over 28 days, and 100% for the rest of those days. The difference is mostly highs.',
+      },
     ]);
   });
 

@@ -7,12 +7,15 @@ import { MIN_USABLE_DAYS, type History } from '@/lib/glucose/readings/history';
 import { similarWeekdays } from '@/lib/glucose/forecast/matching';
 import { QUESTION_WORDS, QUESTIONS, type DailyAnswer } from './questions';
 import { WINDOWS } from '@/lib/glucose/windows';
-import { compareSides, type Comparison, type DayTir, type Side } from './compare';
+import { compareSides, directionOf, type Comparison, type DayTir, type Side } from './compare';
 import { longTrendIn } from './longTrend';
 import type { Finding } from './types';
 
-const MIN_GROUP_DAYS = 4;
-const MIN_EVENT_DAYS = 3;
+export const MIN_GROUP_DAYS = 4;
+export const MIN_EVENT_DAYS = 3;
+
+/** A shift is new only while its 7 days lie within the last 14 dates, today included. */
+const RECENT = { days: 7, withinDates: 14 };
 
 function sideOf(label: string, noun: string, days: DayTir[], suffix = ''): Side {
   return { label, counted: (count) => plural(count, noun) + suffix, days };
@@ -32,14 +35,18 @@ function weekpart(tirs: readonly DayTir[]): Comparison {
   };
 }
 
-function newShift(tirs: readonly DayTir[], usable: readonly DayNumber[]): Comparison {
-  const [recent, earlier] = split(tirs, (date) => date >= usable[usable.length - 7]);
-  return {
-    type: 'newShift',
-    minDays: MIN_GROUP_DAYS,
-    when: 'lately',
-    sides: [sideOf('Last 7 days', 'recent day', recent), sideOf('Earlier days', 'earlier day', earlier)],
-  };
+function newShift(tirs: readonly DayTir[], usable: readonly DayNumber[], today: DayNumber): Comparison[] {
+  const since = usable[usable.length - RECENT.days];
+  if (today - since >= RECENT.withinDates) return [];
+  const [recent, earlier] = split(tirs, (date) => date >= since);
+  return [
+    {
+      type: 'newShift',
+      minDays: MIN_GROUP_DAYS,
+      when: 'lately',
+      sides: [sideOf('Recent days', 'recent day', recent), sideOf('Earlier days', 'earlier day', earlier)],
+    },
+  ];
 }
 
 /** None when the two groups are just weekdays and weekends. */
@@ -60,6 +67,11 @@ function similarDay(tirs: readonly DayTir[], weekdays: readonly number[]): Compa
   ];
 }
 
+/** Two day-similarity findings that say the same of some day of the week. */
+function areTwins(a: Finding, b: Finding): boolean {
+  return directionOf(a) === directionOf(b) && [...a.subject].some((weekday) => b.subject.includes(weekday));
+}
+
 function events(tirs: readonly DayTir[], answers: ReadonlyMap<DayNumber, DailyAnswer>): Comparison[] {
   return QUESTIONS.map((question) => {
     const { thing } = QUESTION_WORDS[question];
@@ -78,24 +90,41 @@ function events(tirs: readonly DayTir[], answers: ReadonlyMap<DayNumber, DailyAn
   });
 }
 
-/** Every pattern that holds over the last 30 usable days. */
-export function findPatterns(history: History, answers: readonly DailyAnswer[], today: DayNumber): Finding[] {
+/**
+ * Every pattern that holds over the last 30 usable days. Day similarity looks at today's days of the week,
+ * and at those of `pinned` insights, so that a pin holds on other days too.
+ */
+export function findPatterns(
+  history: History,
+  answers: readonly DailyAnswer[],
+  today: DayNumber,
+  pinned: readonly Finding[] = [],
+): Finding[] {
   const usable = history.usableBefore(today);
   if (usable.length < MIN_USABLE_DAYS) return [];
   const weekdays = similarWeekdays(history, today);
   const answersByDate = new Map(answers.map((answer) => [answer.date, answer]));
   return WINDOWS.flatMap((window) => {
     const tirs = usable.flatMap((date) => {
-      const tir = coveredTir(history.windowsOn(date)[window]);
-      return tir === null ? [] : [{ date, tir }];
+      const lived = history.windowsOn(date)[window];
+      const tir = coveredTir(lived);
+      return tir === null ? [] : [{ date, tir, tbr: lived.tally.below / lived.tally.count }];
     });
-    const comparisons = [
-      weekpart(tirs),
-      ...similarDay(tirs, weekdays),
-      newShift(tirs, usable),
-      ...events(tirs, answersByDate),
-    ];
-    const found = comparisons.map((comparison) => compareSides(window, comparison));
-    return [...found, longTrendIn(history, usable, window, tirs)].filter((finding) => finding !== null);
+    const holding = (comparisons: Comparison[]): Finding[] =>
+      comparisons.flatMap((one) => compareSides(window, one) ?? []);
+    const kept = pinned
+      .filter((one) => one.type === 'similarDay' && one.window === window)
+      .flatMap((one) =>
+        holding(similarDay(tirs, [...one.subject].map(Number))).filter(
+          (found) => directionOf(found) !== -directionOf(one),
+        ),
+      );
+    return [
+      ...holding([weekpart(tirs)]),
+      ...kept,
+      ...holding(similarDay(tirs, weekdays)).filter((found) => !kept.some((one) => areTwins(one, found))),
+      ...holding([...newShift(tirs, usable, today), ...events(tirs, answersByDate)]),
+      longTrendIn(history, usable, window, tirs),
+    ].filter((finding) => finding !== null);
   });
 }

@@ -1,11 +1,12 @@
 import { expect, it } from 'vitest';
 import { at, TODAY } from '@/tests/support/fixtures';
-import { actOn, reconcile, visibleInsights } from './lifecycle';
+import { actOn, hiddenInsights, reconcile, visibleInsights } from './lifecycle';
 
 const finding = (more = {}) => ({
   type: 'event',
   window: 'lunch',
   subject: 'exercise',
+  evidence: [{ tir: 0.5 }, { tir: 0.8 }],
   priority: 100,
   couldBeChance: false,
   ...more,
@@ -23,6 +24,29 @@ it('keeps the id, first-seen date and pin across recomputation, and a lapse of s
   expect(after(7, lapsed, [finding({ priority: 5 })])).toMatchObject([
     { id: pinned.id, firstSeen: TODAY, state: 'pinned', priority: 5 },
   ]);
+});
+
+it('ends an insight whose direction turns, and starts a new one', () => {
+  const pinned = actOn(after(0, [], [finding()])[0], 'pin', TODAY);
+  expect(after(7, [pinned], [finding({ evidence: [{ tir: 1 }, { tir: 0.8 }] })])).toMatchObject([
+    { state: 'active', firstSeen: TODAY + 7 },
+    { id: pinned.id, state: 'expired' },
+  ]);
+});
+
+it('keeps a pin through a long lapse, but dates the pattern afresh', () => {
+  const lapsed = after(400, [actOn(after(0, [], [finding()])[0], 'pin', TODAY)], []);
+  expect([14, 15].map((days) => after(days, lapsed, [finding()])[0])).toMatchObject([
+    { state: 'pinned', firstSeen: TODAY },
+    { state: 'pinned', firstSeen: TODAY + 15 },
+  ]);
+  expect(actOn(lapsed[0], 'unpin', TODAY)).toMatchObject({ state: 'expired', pinned: false });
+});
+
+it('counts what is hidden, even by the dismissal of an insight that has since ended', () => {
+  const dismissed = actOn(after(0, [], [finding()])[0], 'dismiss', TODAY);
+  const all = after(1, [dismissed], [finding({ subject: 'alcohol' }), finding({ type: 'weekpart' })]);
+  expect(hiddenInsights(all, TODAY + 1)).toEqual({ count: 1, dismissedIds: [dismissed.id] });
 });
 
 it('forgets a pattern that has been gone for over two weeks', () => {

@@ -1,5 +1,6 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { phoneDateAt } from '@/lib/glucose/calendar';
+import { directionOf } from './compare';
 import type { Finding, Insight } from './types';
 
 export const DISMISSAL_DAYS = 14;
@@ -14,7 +15,7 @@ function isSameKind(a: Finding, b: Finding): boolean {
 }
 
 function isSamePattern(a: Finding, b: Finding): boolean {
-  return isSameKind(a, b) && a.subject === b.subject;
+  return isSameKind(a, b) && a.subject === b.subject && directionOf(a) !== -directionOf(b);
 }
 
 function isDismissed({ dismissedOn }: Pick<Insight, 'dismissedOn'>, today: DayNumber): boolean {
@@ -26,11 +27,14 @@ function holding(insight: Omit<Insight, 'state'>, today: DayNumber): Insight {
   return { ...insight, state: insight.pinned ? 'pinned' : 'active' };
 }
 
-/** Dates that a clock far ahead gave an insight are brought back to today. */
-function datedBy(today: DayNumber, { firstSeen, dismissedOn }: Pick<Insight, 'firstSeen' | 'dismissedOn'>) {
+type Dates = Pick<Insight, 'firstSeen' | 'lastSeen' | 'dismissedOn'>;
+
+/** An insight's dates on being found today. Any that a clock far ahead gave it are brought back. */
+function datedBy(today: DayNumber, { firstSeen, lastSeen, dismissedOn, state }: Insight): Dates {
   const isAhead = dismissedOn !== null && dismissedOn - today > DISMISSAL_DAYS;
+  const wasLongGone = state === 'expired' && today - lastSeen > MEMORY_DAYS;
   return {
-    firstSeen: Math.min(firstSeen, today),
+    firstSeen: wasLongGone ? today : Math.min(firstSeen, today),
     lastSeen: today,
     dismissedOn: isAhead ? today : dismissedOn,
   };
@@ -45,14 +49,15 @@ export function reconcile(
 ): Insight[] {
   const today = phoneDateAt(now);
   const current = findings.map((finding) => {
-    const known = stored.find((insight) => isSamePattern(insight, finding)) ?? {
-      id: newId(),
+    const known = stored.find((insight) => isSamePattern(insight, finding));
+    if (known) return holding({ ...known, ...finding, ...datedBy(today, known) }, today);
+    const dates = {
       firstSeen: today,
-      createdAt: new Date(now).toISOString(),
-      pinned: false,
+      lastSeen: today,
       dismissedOn: null,
+      createdAt: new Date(now).toISOString(),
     };
-    return holding({ ...known, ...finding, ...datedBy(today, known) }, today);
+    return holding({ id: newId(), pinned: false, ...finding, ...dates }, today);
   });
   const lapsed = stored
     .filter((insight) => !findings.some((finding) => isSamePattern(insight, finding)))
@@ -74,6 +79,17 @@ export function actOn(insight: Insight, action: InsightAction, today: DayNumber)
   };
   const changed = { ...insight, ...changes[action] };
   return insight.state === 'expired' ? changed : holding(changed, today);
+}
+
+/** How many patterns that hold are hidden, and the dismissals that hide them. */
+export function hiddenInsights(
+  all: readonly Insight[],
+  today: DayNumber,
+): { count: number; dismissedIds: string[] } {
+  return {
+    count: all.filter(({ state }) => state !== 'expired').length - visibleInsights(all, today).length,
+    dismissedIds: all.filter(({ dismissedOn }) => dismissedOn !== null).map(({ id }) => id),
+  };
 }
 
 /** What the user sees, in order. A dismissal also hides unpinned insights of its type and window. */

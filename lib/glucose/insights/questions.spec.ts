@@ -11,10 +11,15 @@ it('asks about exercise and two others, and every question on every day of the w
   }
 });
 
-it('is due once a day from 18:00, unless already answered', () => {
+it('is due once a day from 18:00, unless all three are answered', () => {
   const evening = wall(TODAY, 18);
   expect(areQuestionsDue(evening - 1, null, [])).toBe(false);
   expect(areQuestionsDue(evening, '2026-06-09', [])).toBe(true);
   expect(areQuestionsDue(evening, '2026-06-10', [])).toBe(false);
-  expect(areQuestionsDue(evening, null, [{ ...NO_ANSWERS, date: TODAY, exercise: false }])).toBe(false);
+  expect(areQuestionsDue(evening, null, [{ ...NO_ANSWERS, date: TODAY, exercise: false }])).toBe(true);
+  const all = Object.fromEntries(QUESTIONS.map((question) => [question, false]));
+  expect([TODAY, TODAY - 1].map((date) => areQuestionsDue(evening, null, [{ ...all, date }]))).toEqual([
+    false,
+    true,
+  ]);
 });

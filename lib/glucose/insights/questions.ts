@@ -63,6 +63,6 @@ export function questionDayOn(all: readonly DailyAnswer[], date: DayNumber): Que
 
 export function areQuestionsDue(now: WallTime, shownOn: string | null, all: readonly DailyAnswer[]): boolean {
   const today = dateOf(now);
-  const untouched = questionDayOn(all, today).answered === 0;
-  return now % DAY_MINUTES >= ASKED_FROM && shownOn !== toDateKey(today) && untouched;
+  const { answered, asked } = questionDayOn(all, today);
+  return now % DAY_MINUTES >= ASKED_FROM && shownOn !== toDateKey(today) && answered < asked.length;
 }

@@ -5,7 +5,7 @@ import { GAP, type Colour } from '@/lib/ui/tokens';
 import { Row } from './layout';
 import { Note } from './Txt';
 
-export interface LegendItem {
+export interface KeyItem {
   label: string;
   colour: Colour;
   line?: boolean;
@@ -14,7 +14,7 @@ export interface LegendItem {
 
 const SWATCH = { width: 14, borderRadius: 4, alignItems: 'center', justifyContent: 'center' } as const;
 
-export function Swatch({ colour, line, mark }: Omit<LegendItem, 'label'>): ReactElement {
+export function Swatch({ colour, line, mark }: Omit<KeyItem, 'label'>): ReactElement {
   return (
     <View style={[SWATCH, { height: line ? 3 : 14, backgroundColor: useLook().palette[colour] }]}>
       {mark}
@@ -22,7 +22,7 @@ export function Swatch({ colour, line, mark }: Omit<LegendItem, 'label'>): React
   );
 }
 
-export function Legend({ items }: { items: LegendItem[] }): ReactElement {
+export function ColourKey({ items }: { items: KeyItem[] }): ReactElement {
   return (
     <Row wrap gap="medium" style={{ rowGap: GAP.hair }}>
       {items.map(({ label, ...swatch }) => (

@@ -1,9 +1,5 @@
-import { expect, test } from '@playwright/test';
-import { setTextScale } from '@/scripts/support/browser';
-import { settle, TOURS } from './tours';
-
 /** Runs in the page. Names each text that is cut off, leaves the screen or lies over another. */
-function textFaults(): string[] {
+export function textFaults(): string[] {
   const SLACK = 1.5;
   const root = [...document.querySelectorAll('[aria-modal="true"]')].pop() ?? document.body;
   const faults = new Set<string>();
@@ -54,29 +50,3 @@ function textFaults(): string[] {
   }
   return lines.length === 0 ? ['no text was found'] : [...faults];
 }
-
-test.use({ viewport: { width: 320, height: 568 } });
-
-for (const scale of [1, 1.6]) {
-  for (const [name, tour] of Object.entries(TOURS)) {
-    test(`text at ${scale}x fits a small phone in ${name}`, async ({ page }) => {
-      await setTextScale(page, scale);
-      await tour(page, async (screen) => {
-        await settle(page);
-        expect.soft(await page.evaluate(textFaults), screen).toEqual([]);
-      });
-    });
-  }
-}
-
-test('the check notices text that is clipped, off the screen or overlapping', async ({ page }) => {
-  await page.setContent(`
-    <p style="width: 20px; overflow: hidden">Narrow</p>
-    <p style="margin-left: 300px">Outside</p>
-    <p style="height: 0; margin: 0">Under</p><p style="margin: 0">Over</p>`);
-  expect(await page.evaluate(textFaults)).toEqual([
-    'clipped: Narrow',
-    'off the screen: Outside',
-    'overlap: Under / Over',
-  ]);
-});

@@ -3,7 +3,7 @@ import { GAP } from '@/lib/ui/tokens';
 import { Column, Row } from './layout';
 import { Note, Overline } from './Txt';
 
-export function SectionHead({ title, note }: { title: string; note?: string }): ReactElement {
+export function TitleLine({ title, note }: { title: string; note?: string }): ReactElement {
   return (
     <Row wrap spread style={{ rowGap: 0 }}>
       <Overline style={{ flexShrink: 1 }}>{title}</Overline>
@@ -12,7 +12,7 @@ export function SectionHead({ title, note }: { title: string; note?: string }): 
   );
 }
 
-export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+export function Titled({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <Column style={{ marginTop: GAP.tight }}>
       <Overline>{title}</Overline>

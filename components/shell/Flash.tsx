@@ -9,9 +9,9 @@ import { stylesFor } from '@/lib/ui/look';
 import { CONTROL_HEIGHT, CORNER, GAP } from '@/lib/ui/tokens';
 import { openHelp } from './links';
 
-interface ToastProps {
-  toast: { text: string; undo?(): void; offersHelp?: boolean };
-  /** Must keep its identity, or the toast would never time out. */
+interface FlashProps {
+  flash: { text: string; undo?(): void; offersHelp?: boolean };
+  /** Must keep its identity, or the flash would never time out. */
   onDone(): void;
 }
 
@@ -19,7 +19,7 @@ const SHOWN_MS = 7000;
 const ABOVE_TAB_BAR = 80;
 
 const useStyles = stylesFor(({ palette }) => ({
-  toast: {
+  flash: {
     position: 'absolute',
     left: GAP.large,
     right: GAP.large,
@@ -27,20 +27,20 @@ const useStyles = stylesFor(({ palette }) => ({
     paddingHorizontal: GAP.large,
     paddingVertical: GAP.small,
     borderRadius: CORNER.field,
-    backgroundColor: palette.toast,
+    backgroundColor: palette.flash,
   },
 }));
 
-export function Toast({ toast, onDone }: ToastProps): ReactElement {
+export function Flash({ flash, onDone }: FlashProps): ReactElement {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.text);
+    AccessibilityInfo.announceForAccessibility(flash.text);
     const timer = setTimeout(onDone, SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [toast, onDone]);
+  }, [flash, onDone]);
   const button = (label: string, act: () => void): ReactElement => (
     <TextButton
       label={label}
-      colour="toastAction"
+      colour="flashAction"
       onPress={() => {
         onDone();
         act();
@@ -51,13 +51,13 @@ export function Toast({ toast, onDone }: ToastProps): ReactElement {
     <Row
       role="status"
       gap="medium"
-      style={[useStyles().toast, { bottom: useSafeAreaInsets().bottom + ABOVE_TAB_BAR }]}
+      style={[useStyles().flash, { bottom: useSafeAreaInsets().bottom + ABOVE_TAB_BAR }]}
     >
-      <Txt colour="onToast" style={FILL}>
-        {toast.text}
+      <Txt colour="onFlash" style={FILL}>
+        {flash.text}
       </Txt>
-      {toast.undo && button('Undo', toast.undo)}
-      {toast.offersHelp && button(REMEDY_LABELS.help, openHelp)}
+      {flash.undo && button('Undo', flash.undo)}
+      {flash.offersHelp && button(REMEDY_LABELS.help, openHelp)}
     </Row>
   );
 }
