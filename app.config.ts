@@ -59,6 +59,7 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_PERMISSIONS,
   },
   web: { output: 'single', favicon: './assets/icon.png' },
+  experiments: { reactCompiler: true },
   plugins: [
     // Listed first so that it runs last, after expo-notifications has added its entitlement.
     './plugins/withoutPush.ts',

@@ -18,33 +18,33 @@ import { useFontsReady } from '@/lib/ui/fonts';
 
 void SplashScreen.preventAutoHideAsync();
 
-const BEHIND_SETUP = [
-  'figures',
-  'lows',
-  'settings',
-  'sources',
-  'record',
-  'feedback',
-  'notice',
-  'day/[date]',
-  'window/[date]/[window]',
-  'insight/[id]',
-];
+/** Routes and their titles. A screen without one sets its own. */
+const BEHIND_SETUP = {
+  figures: 'All figures',
+  lows: 'Lows',
+  settings: 'Settings',
+  sources: 'Sources',
+  record: 'Track record',
+  feedback: 'Feedback',
+  notice: 'Disclaimer',
+  'insight/[id]': 'Insight',
+  'day/[date]': '',
+  'window/[date]/[window]': '',
+};
 
 const NO_HEADER = { headerShown: false };
 
 /** The stored stage decides which screens exist, so a launch resumes wherever the user left off. */
 function Routes(): ReactElement {
   const stage = useSettings((settings) => settings.setupStage);
-
   const importing = stage === 'import' || stage === 'access';
   const setupScreens = { welcome: stage === 'welcome', setup: stage === 'preferences', importing };
   return (
     <Stack screenOptions={useStackOptions()}>
       <Stack.Protected guard={stage === 'done'}>
         <Stack.Screen name="(tabs)" options={NO_HEADER} />
-        {BEHIND_SETUP.map((name) => (
-          <Stack.Screen key={name} name={name} />
+        {Object.entries(BEHIND_SETUP).map(([name, title]) => (
+          <Stack.Screen key={name} name={name} options={{ title }} />
         ))}
         <Stack.Screen
           name="questions"
@@ -62,9 +62,9 @@ function Routes(): ReactElement {
         </Stack.Protected>
       ))}
       <Stack.Protected guard={stage === 'done' || importing}>
-        <Stack.Screen name="help" />
+        <Stack.Screen name="help" options={{ title: 'Getting readings in' }} />
       </Stack.Protected>
-      <Stack.Screen name="privacy" />
+      <Stack.Screen name="privacy" options={{ title: 'Privacy' }} />
     </Stack>
   );
 }

@@ -11,7 +11,7 @@ export default function Feedback(): ReactElement {
   const form = useFeedback();
   const { result, text } = form;
   return (
-    <SubPage title="Feedback">
+    <SubPage>
       <Txt>Tell us what works, what does not, or what you would like. No glucose data is attached.</Txt>
       <FeedbackFields {...form} />
       <MailOutcome {...form} />

@@ -15,7 +15,7 @@ function DailyPattern({ days, range }: PeriodsView): ReactElement {
 export default function AllFigures(): ReactElement {
   const periods = usePeriods();
   return (
-    <SubPage title="All figures">
+    <SubPage>
       <ProblemBanner {...useSyncProblem()} />
       <PeriodHead {...periods} />
       <FiguresTable {...periods} />

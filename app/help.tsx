@@ -5,7 +5,7 @@ import { remedies } from '@/lib/state/useProblems';
 
 export default function Help(): ReactElement {
   return (
-    <SubPage title="Getting readings in">
+    <SubPage>
       <HealthHelp {...remedies} />
     </SubPage>
   );

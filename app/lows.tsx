@@ -9,7 +9,7 @@ import { remedies, useFeedProblem, useSyncProblem } from '@/lib/state/useProblem
 export default function Lows(): ReactElement {
   const periods = usePeriods();
   return (
-    <SubPage title="Lows">
+    <SubPage>
       <ProblemBanner {...useSyncProblem()} />
       <ProblemBanner {...remedies} problem={useFeedProblem()} />
       <PeriodHead {...periods} />

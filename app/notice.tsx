@@ -6,7 +6,7 @@ import { SubPage } from '@/components/shell/SubPage';
 
 export default function Disclaimer(): ReactElement {
   return (
-    <SubPage title="Disclaimer">
+    <SubPage>
       <Notice />
       <Card>
         <PrivacyPromise />

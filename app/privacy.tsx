@@ -6,7 +6,7 @@ import { appInfo } from '@/lib/state/device';
 
 export default function Privacy(): ReactElement {
   return (
-    <SubPage title="Privacy">
+    <SubPage>
       <Topics topics={[...policy, { title: 'Contact', text: appInfo().supportAddress }]} />
     </SubPage>
   );

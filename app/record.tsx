@@ -5,7 +5,7 @@ import { useTrackRecord } from '@/lib/state/useWindows';
 
 export default function TrackRecordPage(): ReactElement {
   return (
-    <SubPage title="Track record">
+    <SubPage>
       <TrackRecordCards record={useTrackRecord()} />
     </SubPage>
   );

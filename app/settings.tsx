@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PillButton } from '@/components/common/buttons';
 import { Card, ListCard } from '@/components/common/Card';
+import { Later } from '@/components/common/Later';
 import { LinkRow, ToggleRow } from '@/components/common/rows';
 import { Titled } from '@/components/common/Titled';
 import { Note } from '@/components/common/Txt';
@@ -24,19 +25,14 @@ import { usePreferences } from '@/lib/state/usePreferences';
 import { storeKind, useSyncProblem } from '@/lib/state/useProblems';
 import { useSettings } from '@/lib/state/useSettings';
 
-export default function Settings(): ReactElement {
+function FurtherDown(): ReactElement {
   const settings = useSettings((settings) => settings);
   const syncing = useAppState((state) => state.syncing);
   const notifications = useAppState((state) => state.notifications);
-  const form = usePreferences();
   const { name, version } = appInfo();
   const { value: totals, ...summary } = useDataSummary();
-
   return (
-    <SubPage title="Settings">
-      <PreferencesFields form={form}>
-        {form.rangeUnsaved && <PillButton label="Save range" onPress={form.saveRange} />}
-      </PreferencesFields>
+    <>
       <NotificationFields
         settings={settings}
         status={notifications}
@@ -76,8 +72,23 @@ export default function Settings(): ReactElement {
           {name} {version}
         </Note>
       </Titled>
+    </>
+  );
+}
+
+export default function Settings(): ReactElement {
+  const form = usePreferences();
+  const isSetUp = useSettings((settings) => settings.setupStage === 'done');
+  return (
+    <SubPage>
+      <PreferencesFields form={form}>
+        {form.rangeUnsaved && <PillButton label="Save range" onPress={form.saveRange} />}
+      </PreferencesFields>
+      <Later>
+        <FurtherDown />
+      </Later>
       <LeaveGuard
-        active={form.rangeUnsaved && settings.setupStage === 'done'}
+        active={form.rangeUnsaved && isSetUp}
         text="The target range you typed has not been saved."
       />
     </SubPage>

@@ -9,7 +9,7 @@ export default function Sources(): ReactElement {
   const { value: totals, failed } = useDataSummary();
   const preferred = useSettings((settings) => settings.preferredSource);
   return (
-    <SubPage title="Sources">
+    <SubPage>
       {totals ? (
         <SourceList sources={totals.sources} preferred={preferred} onPrefer={preferSource} />
       ) : (

@@ -12,7 +12,7 @@ export default function InsightDetail(): ReactElement {
   const { clear, chance } = useInsights();
   const insight = [...clear, ...chance].find((candidate) => candidate.id === id);
   return (
-    <SubPage title="Insight">
+    <SubPage>
       {insight ? (
         <>
           <InsightEvidence insight={insight} />

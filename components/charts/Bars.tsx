@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
+import { Later } from '@/components/common/Later';
 import { Row } from '@/components/common/layout';
 import { Note } from '@/components/common/Txt';
 import { useLook } from '@/lib/ui/look';
@@ -50,22 +51,24 @@ export function Bars({ bars, labels, summary, suffix = '', top = 100 }: BarsProp
             </View>
           ))}
           <View style={{ position: 'absolute', left: (pitch - barWidth) / 2, width }}>
-            <BarChart
-              {...BARE_CHART}
-              data={bars.map(({ value, colour }) => ({
-                value: value ?? 0,
-                frontColor: value === null ? 'transparent' : palette[colour],
-              }))}
-              maxValue={top}
-              height={HEIGHT}
-              width={width}
-              barWidth={barWidth}
-              spacing={pitch - barWidth}
-              barBorderTopLeftRadius={Math.min(8, barWidth / 2)}
-              barBorderTopRightRadius={Math.min(8, barWidth / 2)}
-              minHeight={2}
-              disablePress
-            />
+            <Later>
+              <BarChart
+                {...BARE_CHART}
+                data={bars.map(({ value, colour }) => ({
+                  value: value ?? 0,
+                  frontColor: value === null ? 'transparent' : palette[colour],
+                }))}
+                maxValue={top}
+                height={HEIGHT}
+                width={width}
+                barWidth={barWidth}
+                spacing={pitch - barWidth}
+                barBorderTopLeftRadius={Math.min(8, barWidth / 2)}
+                barBorderTopRightRadius={Math.min(8, barWidth / 2)}
+                minHeight={2}
+                disablePress
+              />
+            </Later>
           </View>
         </View>
         <Row spread gap="none" style={{ alignItems: 'flex-start' }}>

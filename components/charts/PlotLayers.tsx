@@ -2,6 +2,7 @@ import { memo, useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { ClipPath, Defs, Line, Path, Rect } from 'react-native-svg';
 import { useFormats } from '@/components/common/formats';
+import { Later } from '@/components/common/Later';
 import { Note } from '@/components/common/Txt';
 import type { GlucosePlot } from '@/lib/glucose/plot';
 import { SLOT_MINUTES } from '@/lib/glucose/readings/slots';
@@ -141,7 +142,9 @@ export const PlotLayers = memo(function PlotLayers(props: LayerProps): ReactElem
   return (
     <>
       <View style={{ position: 'absolute', backgroundColor: useLook().palette.target, ...target }} />
-      <Bands {...props} />
+      <Later>
+        <Bands {...props} />
+      </Later>
       <Axes {...props} />
       {plot.actual.length > 0 && <Trace {...props} />}
     </>

@@ -39,7 +39,7 @@ export function Banner({ tone, icon, title, text, actions = [] }: BannerProps): 
             {title}
           </Txt>
           <Txt size="small">{text}</Txt>
-          <Row wrap gap="wide" style={{ rowGap: 0 }}>
+          <Row wrap gap="wide">
             {actions.map((action) => (
               <TextButton key={action.label} colour={ink} {...action} />
             ))}

@@ -1,6 +1,6 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { stylesFor, useLook } from '@/lib/ui/look';
+import { stylesFor, useFills } from '@/lib/ui/look';
 import { CARD_SHADOW, CORNER, GAP, type Colour } from '@/lib/ui/tokens';
 import { Divider } from './layout';
 import { Tappable, type TappableProps } from './Tappable';
@@ -10,7 +10,7 @@ const useStyles = stylesFor(() => ({
 }));
 
 export function Card({ fill = 'card', style, ...rest }: ViewProps & { fill?: Colour }): ReactElement {
-  return <View style={[useStyles().card, { backgroundColor: useLook().palette[fill] }, style]} {...rest} />;
+  return <View style={[useStyles().card, useFills()[fill], style]} {...rest} />;
 }
 
 export function TappableCard({
@@ -18,9 +18,7 @@ export function TappableCard({
   style,
   ...rest
 }: TappableProps & { fill?: Colour }): ReactElement {
-  return (
-    <Tappable style={[useStyles().card, { backgroundColor: useLook().palette[fill] }, style]} {...rest} />
-  );
+  return <Tappable style={[useStyles().card, useFills()[fill], style]} {...rest} />;
 }
 
 /** Rows, with a line between each two. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLook } from '@/lib/ui/look';
 import { GAP, type Colour } from '@/lib/ui/tokens';
-import { Row } from './layout';
+import { Row, SHRINK } from './layout';
 import { Note } from './Txt';
 
 export interface KeyItem {
@@ -28,7 +28,7 @@ export function ColourKey({ items }: { items: KeyItem[] }): ReactElement {
       {items.map(({ label, ...swatch }) => (
         <Row key={label} gap="tight" style={{ maxWidth: '100%' }}>
           <Swatch {...swatch} />
-          <Note style={{ flexShrink: 1 }}>{label}</Note>
+          <Note style={SHRINK}>{label}</Note>
         </Row>
       ))}
     </Row>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLook } from '@/lib/ui/look';
 import { TYPE_SCALE, type TextSize } from '@/lib/ui/tokens';
-import { Row } from './layout';
+import { Row, SHRINK } from './layout';
 import { Mark } from './Mark';
 import { Txt } from './Txt';
 
@@ -28,7 +28,7 @@ export function Flag({
       <View style={{ height: TYPE_SCALE[size][1] * scale, justifyContent: 'center' }}>
         <Mark points={points} colour={palette[mark]} size={10 * scale} />
       </View>
-      <Txt bold size={size} colour={ink} style={{ flexShrink: 1 }}>
+      <Txt bold size={size} colour={ink} style={SHRINK}>
         {children}
       </Txt>
     </Row>

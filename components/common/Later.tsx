@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
-/** For what is out of sight: unless `needed`, it is drawn just after the rest, and gives way to taps meanwhile. */
+/** For what is out of sight or slow to draw: unless `needed`, it follows the rest, and gives way to taps. */
 export function Later({ needed = false, children }: { needed?: boolean; children: ReactNode }): ReactNode {
   const [due, setDue] = useState(needed);
   useEffect(() => {

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { GAP } from '@/lib/ui/tokens';
-import { Column, Row } from './layout';
+import { Column, Row, SHRINK } from './layout';
 import { Note, Overline } from './Txt';
 
 export function TitleLine({ title, note }: { title: string; note?: string }): ReactElement {
   return (
-    <Row wrap spread style={{ rowGap: 0 }}>
-      <Overline style={{ flexShrink: 1 }}>{title}</Overline>
-      {note ? <Note style={{ flexShrink: 1 }}>{note}</Note> : null}
+    <Row wrap spread>
+      <Overline style={SHRINK}>{title}</Overline>
+      {note ? <Note style={SHRINK}>{note}</Note> : null}
     </Row>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
-import { useLook } from '@/lib/ui/look';
-import { TYPE_SCALE, TYPEFACE, type Colour, type TextSize } from '@/lib/ui/tokens';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { variantsOf } from '@/lib/ui/look';
+import { PALETTES, TYPE_SCALE, TYPEFACE, type Colour, type TextSize } from '@/lib/ui/tokens';
 
 export interface TxtProps extends TextProps {
   size?: TextSize;
@@ -20,6 +20,20 @@ const GROWTH: Record<TextSize, number> = {
   giant: 0.2,
 };
 
+const useSizes = variantsOf(TYPE_SCALE, (size, { scale }) => {
+  const [fontSize, lineHeight] = TYPE_SCALE[size].map((points) => points * (1 + (scale - 1) * GROWTH[size]));
+  return { fontSize, lineHeight };
+});
+
+const useInks = variantsOf(PALETTES.light, (colour, { palette }) => ({ color: palette[colour] }));
+
+const styles = StyleSheet.create({
+  regular: { fontFamily: TYPEFACE.regular },
+  bold: { fontFamily: TYPEFACE.bold },
+  centred: { textAlign: 'center' },
+  spacedCapitals: { textTransform: 'uppercase', letterSpacing: 0.7 },
+});
+
 /** All text goes through here, for its font, colour and scale. */
 export function Txt({
   size = 'body',
@@ -29,16 +43,12 @@ export function Txt({
   style,
   ...rest
 }: TxtProps): ReactElement {
-  const { palette, scale } = useLook();
-  const [fontSize, lineHeight] = TYPE_SCALE[size];
-  const factor = 1 + (scale - 1) * GROWTH[size];
-  const own = {
-    fontFamily: bold ? TYPEFACE.bold : TYPEFACE.regular,
-    fontSize: fontSize * factor,
-    lineHeight: lineHeight * factor,
-    color: palette[colour],
-    textAlign: centred ? ('center' as const) : undefined,
-  };
+  const own = [
+    useSizes()[size],
+    useInks()[colour],
+    bold ? styles.bold : styles.regular,
+    centred && styles.centred,
+  ];
   return <Text allowFontScaling={false} style={[own, style]} {...rest} />;
 }
 
@@ -50,8 +60,6 @@ export function Heading(props: TxtProps): ReactElement {
   return <Txt role="heading" bold {...props} />;
 }
 
-const SPACED_CAPITALS = { textTransform: 'uppercase', letterSpacing: 0.7 } as const;
-
 export function Overline({ style, ...rest }: TxtProps): ReactElement {
-  return <Note role="heading" bold style={[SPACED_CAPITALS, style]} {...rest} />;
+  return <Note role="heading" bold style={[styles.spacedCapitals, style]} {...rest} />;
 }

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { stylesFor, useLook } from '@/lib/ui/look';
 import { CONTROL_HEIGHT, CORNER, GAP, MIN_TARGET, type Colour } from '@/lib/ui/tokens';
 import { Icon, type IconName } from './Icon';
+import { SHRINK } from './layout';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
@@ -66,7 +67,7 @@ export function PillButton(
       ) : (
         icon && <Icon name={icon} colour={ink} size={22} />
       )}
-      <Txt bold centred colour={ink} style={{ flexShrink: 1 }}>
+      <Txt bold centred colour={ink} style={SHRINK}>
         {props.label}
       </Txt>
     </Tappable>
@@ -97,7 +98,7 @@ export function TextButton({
   const { palette } = useLook();
   return (
     <Tappable aria-busy={busy} disabled={busy} style={useStyles().link} {...rest}>
-      <Txt bold colour={colour} style={{ flexShrink: 1 }}>
+      <Txt bold colour={colour} style={SHRINK}>
         {rest.label}
       </Txt>
       {busy && <ActivityIndicator aria-hidden color={palette[colour]} />}

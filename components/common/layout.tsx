@@ -1,32 +1,55 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
-import { useLook } from '@/lib/ui/look';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useFills, useLook, variantsOf } from '@/lib/ui/look';
 import { GAP } from '@/lib/ui/tokens';
 
 interface StackProps extends ViewProps {
-  gap?: keyof typeof GAP | 'none';
+  gap?: keyof typeof GAP;
 }
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minWidth: 0 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  lines: { rowGap: 0 },
+  spread: { justifyContent: 'space-between' },
+  divider: { height: 1 },
+});
 
 /** Takes the room that its siblings leave, and lets its text wrap. */
-export const FILL = { flexGrow: 1, flexShrink: 1, flexBasis: 0, minWidth: 0 } as const;
+export const FILL = styles.fill;
+
+/** Takes only the room that it needs, and wraps when there is less. */
+export const SHRINK = styles.shrink;
+
+const useGaps = variantsOf(GAP, (gap) => ({ gap: GAP[gap] }));
 
 export function Column({ gap = 'small', style, ...rest }: StackProps): ReactElement {
-  return <View style={[{ gap: gap === 'none' ? 0 : GAP[gap] }, style]} {...rest} />;
+  return <View style={[useGaps()[gap], style]} {...rest} />;
 }
 
+/** Wrapped lines follow one another as lines of text do, unless they are `spaced` by the gap too. */
 export function Row({
+  gap = 'small',
   wrap,
   spread,
   style,
   ...rest
-}: StackProps & { wrap?: boolean; spread?: boolean }): ReactElement {
-  const row = {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-    justifyContent: spread ? 'space-between' : 'flex-start',
-  } as const;
-  return <Column style={[row, style]} {...rest} />;
+}: StackProps & { wrap?: boolean | 'spaced'; spread?: boolean }): ReactElement {
+  return (
+    <View
+      style={[
+        styles.row,
+        useGaps()[gap],
+        wrap && styles.wrap,
+        wrap === true && styles.lines,
+        spread && styles.spread,
+        style,
+      ]}
+      {...rest}
+    />
+  );
 }
 
 /** Two things of equal width side by side, or one above the other when the screen is cramped. */
@@ -41,5 +64,5 @@ export function Pair({ children }: { children: [ReactElement, ReactElement] }): 
 }
 
 export function Divider(): ReactElement {
-  return <View style={{ height: 1, backgroundColor: useLook().palette.divider }} />;
+  return <View style={[styles.divider, useFills().divider]} />;
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { stylesFor } from '@/lib/ui/look';
 import { CONTROL_HEIGHT, CORNER, GAP } from '@/lib/ui/tokens';
 import { Icon, type IconName } from './Icon';
-import { Column, FILL, Row } from './layout';
+import { Column, FILL, Row, SHRINK } from './layout';
 import { Tappable } from './Tappable';
 import { Note, Txt } from './Txt';
 
@@ -120,11 +120,11 @@ export function LinkRow({
 
 export function FactRow({ name, value }: { name: string; value: string }): ReactElement {
   return (
-    <Row accessible wrap spread style={{ rowGap: 0 }}>
-      <Txt colour="inkMuted" style={{ flexShrink: 1 }}>
+    <Row accessible wrap spread>
+      <Txt colour="inkMuted" style={SHRINK}>
         {name}
       </Txt>
-      <Txt bold style={{ flexShrink: 1 }}>
+      <Txt bold style={SHRINK}>
         {value}
       </Txt>
     </Row>

@@ -45,7 +45,7 @@ export function DayEvents({
         ),
       )}
       {answered.length > 0 && (
-        <Row wrap gap="snug">
+        <Row wrap="spaced" gap="snug">
           <Note>You said</Note>
           {answered.map((question) => (
             <Badge

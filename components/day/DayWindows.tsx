@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
+import { SHRINK } from '@/components/common/layout';
 import { TitleLine } from '@/components/common/Titled';
 import { Note, Txt } from '@/components/common/Txt';
 import { WindowRow } from '@/components/forecast/WindowRow';
@@ -11,7 +12,7 @@ const PENDING = { now: 'under way', ahead: 'to come', awaited: '–', passed: '�
 function InRange({ phase, forecast, outcome }: WindowStatus): ReactElement {
   if (phase === 'asleep') return <Note>Asleep</Note>;
   return (
-    <Note style={{ flexShrink: 1 }}>
+    <Note style={SHRINK}>
       {forecast ? formatPercent(forecast.tirEstimate) : 'No forecast'} →{' '}
       {outcome ? <Txt bold>{formatPercent(outcome.tir)}</Txt> : PENDING[phase]}
     </Note>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormats } from '@/components/common/formats';
 import { Icon } from '@/components/common/Icon';
-import { Column } from '@/components/common/layout';
+import { Column, SHRINK } from '@/components/common/layout';
 import { TitleLine } from '@/components/common/Titled';
 import { Note, Txt } from '@/components/common/Txt';
 import { clampForDisplay } from '@/lib/format/glucose';
@@ -45,7 +45,7 @@ function PassedWindow({ status }: { status: WindowStatus }): ReactElement {
   return (
     <WindowRow status={status} icon={icon} style={styles.passed}>
       {outcome && (
-        <Note style={{ flexShrink: 1 }}>
+        <Note style={SHRINK}>
           Was {formats.range(outcome.p25, outcome.p75)},{' '}
           <Txt size="small" bold>
             {inRangeText(outcome.tir)}

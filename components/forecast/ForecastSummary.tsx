@@ -39,7 +39,7 @@ export function ForecastSummary({
         </Column>
         {!cramped && <WeatherIcon status={status} size={52} />}
       </Row>
-      <Row wrap>
+      <Row wrap="spaced">
         <RiskBadge status={status} />
         <Txt>{inRange}</Txt>
       </Row>

@@ -32,7 +32,6 @@ const useStyles = stylesFor(({ palette }) => ({
   },
   alertRing: { borderColor: palette.alertInk },
   icon: { alignSelf: 'flex-start', marginLeft: -GAP.hair, marginVertical: GAP.tight },
-  line: { rowGap: 0, columnGap: GAP.snug },
 }));
 
 /** A window that is under way or still to come. */
@@ -59,7 +58,7 @@ export function ForecastTile({ status, scale }: { status: WindowStatus; scale: B
             </View>
           )}
           <Column gap="none" style={FILL}>
-            <Row wrap style={styles.line}>
+            <Row wrap gap="snug">
               {cramped && <WeatherIcon status={status} size={24} />}
               <Txt bold>{windowName(window)}</Txt>
               <Note bold={isNow} colour={isNow ? 'accentInk' : 'inkMuted'} style={{ flexGrow: 1 }}>
@@ -75,7 +74,7 @@ export function ForecastTile({ status, scale }: { status: WindowStatus; scale: B
             </Row>
             {lead && (
               <>
-                <Row wrap spread style={styles.line}>
+                <Row wrap spread gap="snug">
                   <RiskBadge status={status} />
                   <Note>{lead.inRange}</Note>
                 </Row>

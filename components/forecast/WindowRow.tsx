@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Flag } from '@/components/common/Flag';
 import { useFormats } from '@/components/common/formats';
-import { Column, FILL, Row } from '@/components/common/layout';
+import { Column, FILL, Row, SHRINK } from '@/components/common/layout';
 import { Chevron } from '@/components/common/rows';
 import { Tappable } from '@/components/common/Tappable';
 import { Note, Txt } from '@/components/common/Txt';
@@ -36,14 +36,14 @@ export function WindowRow({ status, icon, style, children }: WindowRowProps): Re
     <Tappable label={spokenStatus(status, formats)} style={[ROW, style]} onPress={() => openWindow(status)}>
       {icon}
       <Column gap="none" style={FILL}>
-        <Row wrap spread style={{ rowGap: 0 }}>
+        <Row wrap spread>
           <Txt bold>{windowName(window)}</Txt>
           {children}
         </Row>
-        <Row wrap style={{ rowGap: 0 }}>
+        <Row wrap>
           {lows.length > 0 && <Flag kind="low">{lowsText(lows)}</Flag>}
           {spiked && <Flag kind="high">{spikeText(formats)}</Flag>}
-          {noOutcome !== null && <Note style={{ flexShrink: 1 }}>{noOutcome}</Note>}
+          {noOutcome !== null && <Note style={SHRINK}>{noOutcome}</Note>}
         </Row>
       </Column>
       {!icon && <Chevron />}

@@ -1,8 +1,7 @@
-import type { ReactElement, Ref } from 'react';
+import { useDeferredValue, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { useFormats } from '@/components/common/formats';
-import { Later } from '@/components/common/Later';
 import { Column } from '@/components/common/layout';
 import { ColourKey } from '@/components/common/ColourKey';
 import { Note } from '@/components/common/Txt';
@@ -20,7 +19,7 @@ import { LEFT_OUT } from './wording';
 interface GridProps {
   /** Oldest first. The newest is drawn on top. */
   rows: HeatRow[];
-  /** How many rows show. The rest are kept ready out of sight. */
+  /** How many of the newest rows show. */
   days: number;
   range: TargetRange;
   picked: CellPlace | null;
@@ -29,8 +28,6 @@ interface GridProps {
   markedHour: number | null;
   onPick(date: DayNumber, hour: number): void;
 }
-
-const HIDDEN = { display: 'none' } as const;
 
 function GridLegend({
   range: { lowMgdl, highMgdl },
@@ -68,11 +65,18 @@ function GridLegend({
   );
 }
 
+/** A block that wraps past midnight is marked at both ends of the rows. */
+function partsOfBlock(first: number): { hour: number; hours: number }[] {
+  return first === 23 ? [23, 0].map((hour) => ({ hour, hours: 1 })) : [{ hour: first, hours: 2 }];
+}
+
 /** The outlines lie over the rows, so that picking a cell redraws none of them. */
 export function Grid({ rows, days, range, picked, pickedRef, markedHour, onPick }: GridProps): ReactElement {
   const look = useLook();
   const formats = useFormats();
   const { labelWidth, column, row } = geometryFor(look);
+  // Rows that a longer span adds lie out of sight, so they follow the rest.
+  const drawn = rows.slice(-Math.min(days, useDeferredValue(days))).reverse();
   const leftOf = (hour: number): number => GRID_PADDING + labelWidth + hour * column;
   const outline = (
     hour: number,
@@ -98,15 +102,6 @@ export function Grid({ rows, days, range, picked, pickedRef, markedHour, onPick 
       }}
     />
   );
-  const marked =
-    markedHour === null
-      ? []
-      : markedHour === 23
-        ? [
-            [23, 1],
-            [0, 1],
-          ]
-        : [[markedHour, 2]];
   return (
     <Card style={{ paddingHorizontal: 0 }}>
       <View aria-hidden style={{ height: TYPE_SCALE.small[1] * look.scale, marginBottom: -6 }}>
@@ -117,14 +112,11 @@ export function Grid({ rows, days, range, picked, pickedRef, markedHour, onPick 
         ))}
       </View>
       <View>
-        {[...rows].reverse().map((heatRow, index) => (
-          <View key={heatRow.date} style={index >= days && HIDDEN}>
-            <Later needed={index < days}>
-              <GridRow row={heatRow} onPick={onPick} />
-            </Later>
-          </View>
+        {drawn.map((heatRow) => (
+          <GridRow key={heatRow.date} row={heatRow} onPick={onPick} />
         ))}
-        {marked.map(([hour, hours]) => outline(hour, hours, -1, days * row + 2))}
+        {markedHour !== null &&
+          partsOfBlock(markedHour).map(({ hour, hours }) => outline(hour, hours, -1, days * row + 2))}
         {picked && outline(picked.hour, 1, (rows[rows.length - 1].date - picked.date) * row, row, pickedRef)}
       </View>
       <GridLegend range={range} anyLeftOut={rows.slice(-days).some(({ leftOut }) => leftOut)} />

@@ -20,7 +20,7 @@ const TYPE_TAGS: Record<InsightType, string> = {
 
 export function InsightTags({ insight }: { insight: Insight }): ReactElement {
   return (
-    <Row wrap gap="tight">
+    <Row wrap="spaced" gap="tight">
       <Badge tone="accent" text={TYPE_TAGS[insight.type]} />
       {insight.couldBeChance && <Badge tone="plain" text="Could be chance" />}
     </Row>

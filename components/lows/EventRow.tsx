@@ -18,7 +18,7 @@ interface EventRowProps {
 export function EventRow({ kind, title, detail, serious }: EventRowProps): ReactElement {
   return (
     <Column accessible gap="none" style={{ flexGrow: 1, flexShrink: 1 }}>
-      <Row wrap spread style={{ rowGap: 0 }}>
+      <Row wrap spread>
         <Flag kind={kind} size="body">
           {title}
         </Flag>

@@ -37,7 +37,7 @@ export function PeriodSummary({
   const below = bands.veryLow + bands.low;
   return (
     <Card style={{ gap: 0, paddingTop: GAP.small, paddingBottom: 0 }}>
-      <Row wrap spread style={{ rowGap: 0, marginBottom: GAP.small }}>
+      <Row wrap spread style={{ marginBottom: GAP.small }}>
         <Figure value={formatPercent(bands.inRange)} suffix="in range" />
         <Note style={{ flexShrink: 1, textAlign: cramped ? 'left' : 'right' }}>
           {before && `${formatPercent(before.bands.inRange)} in the\n${days} days before`}
@@ -45,7 +45,7 @@ export function PeriodSummary({
         </Note>
       </Row>
       <BandBar bands={bands} range={range} />
-      <Row wrap spread style={{ rowGap: 0 }}>
+      <Row wrap spread>
         <SmallLink
           to="/lows"
           colour={below > 0 ? 'alertInk' : 'inkMuted'}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { Flag } from '@/components/common/Flag';
 import { useFormats } from '@/components/common/formats';
-import { Column, Divider, FILL, Row } from '@/components/common/layout';
+import { Column, Divider, FILL, Row, SHRINK } from '@/components/common/layout';
 import { Meter } from '@/components/common/Meter';
 import { Note, Txt } from '@/components/common/Txt';
 import { NOT_ENOUGH_DATA, ON_THEIR_WAY } from '@/components/forecast/wording';
@@ -29,8 +29,8 @@ function Breakdown({ measures, points }: ScoreExplanation): ReactElement {
         const lost = FULL_POINTS[part] - points[part];
         return (
           <Column key={part} accessible gap="hair">
-            <Row wrap spread style={{ rowGap: 0 }}>
-              <Txt style={{ flexShrink: 1 }}>
+            <Row wrap spread>
+              <Txt style={SHRINK}>
                 {PARTS[part].name} <Txt bold>{formatPercent(measures[part])}</Txt>
               </Txt>
               <Note>{lost === 0 ? 'No points lost' : `Lost ${lost} of ${FULL_POINTS[part]}`}</Note>
@@ -67,7 +67,7 @@ export function ScoreCard({ context, until, awaitedAfter = Infinity }: ScoreCard
       )}
       {final && awaitedAfter < (date + 1) * DAY_MINUTES && <Note>{ON_THEIR_WAY}, so this may change.</Note>}
       {explanation ? (
-        <Row wrap={cramped} gap="large" style={{ rowGap: 0 }}>
+        <Row wrap={cramped} gap="large">
           <Txt bold size="giant" role="img" aria-label={`Score ${explanation.score} of 100`}>
             {explanation.score}
           </Txt>

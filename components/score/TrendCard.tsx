@@ -18,7 +18,7 @@ export const TrendCard = memo(function TrendCard({
   const scores = days.flatMap(({ score }) => score ?? []);
   return (
     <Card>
-      <Row wrap spread style={{ rowGap: 0 }}>
+      <Row wrap spread>
         <Heading>Last {days.length} days</Heading>
         {average !== null && <Note>Average {average}</Note>}
       </Row>

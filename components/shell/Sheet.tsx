@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/components/common/layout';
 import { Tappable } from '@/components/common/Tappable';
@@ -41,7 +42,7 @@ export function Sheet({
 }): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View aria-modal role="dialog" aria-label={label} style={useStyles().scrim}>
+    <GestureHandlerRootView aria-modal role="dialog" aria-label={label} style={useStyles().scrim}>
       <Tappable label="Close" style={StyleSheet.absoluteFill} onPress={onClose} />
       <BottomSheet
         enablePanDownToClose
@@ -62,6 +63,6 @@ export function Sheet({
           </Column>
         </BottomSheetScrollView>
       </BottomSheet>
-    </View>
+    </GestureHandlerRootView>
   );
 }

@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FormatsProvider } from '@/components/common/formats';
 import type { Unit } from '@/lib/format/glucose';
 import { LookProvider } from '@/lib/ui/look';
@@ -19,9 +18,7 @@ export function Shell({ unit, hour24, largerText, children }: ShellProps): React
     <LookProvider largerText={largerText}>
       <FormatsProvider unit={unit} hour24={hour24}>
         <StatusBar style="auto" />
-        <DeviceFrame>
-          <GestureHandlerRootView>{children}</GestureHandlerRootView>
-        </DeviceFrame>
+        <DeviceFrame>{children}</DeviceFrame>
       </FormatsProvider>
     </LookProvider>
   );

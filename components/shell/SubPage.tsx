@@ -33,17 +33,18 @@ export function useStackOptions(): ComponentProps<typeof Stack>['screenOptions']
   };
 }
 
-/** A screen above the tabs. A `title` that draws itself must be memoised. */
+/** A screen above the tabs. `title` replaces the route's own; one that draws itself must be memoised. */
 export function SubPage({
   title,
   children,
 }: {
-  title: string | (() => ReactElement);
+  title?: string | (() => ReactElement);
   children: ReactNode;
 }): ReactElement {
+  const options = useMemo(() => ({ headerTitle: title }), [title]);
   return (
     <Page headerHeight={useHeaderHeight()}>
-      <Stack.Screen options={useMemo(() => ({ headerTitle: title }), [title])} />
+      {title ? <Stack.Screen options={options} /> : null}
       {children}
     </Page>
   );

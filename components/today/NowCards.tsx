@@ -102,7 +102,7 @@ function nightFact({ phase, lows, outcome }: WindowStatus): Fact {
 export function NowCards({ latest, lastNight, score, onOpenScore }: NowCardsProps): ReactElement {
   const formats = useFormats();
   return (
-    <Row wrap gap="snug" style={{ alignItems: 'stretch' }}>
+    <Row wrap="spaced" gap="snug" style={{ alignItems: 'stretch' }}>
       <FactCard {...latestFact(latest, formats)} />
       <FactCard {...nightFact(lastNight)} onPress={() => openWindow(lastNight)} />
       <FactCard

@@ -32,7 +32,7 @@ it('seeds the same readings for overlapping spans', () => {
 it('moves a trace by whole weeks to run up to now, keeping weekday and time of day', () => {
   const rows = ['2023-01-05T08:00Z', '2023-01-12T09:30Z'].map((time) => sampleAt(Date.parse(time)));
   const { samples } = previewFeed(new URLSearchParams(), { name: 'a.csv', samples: rows }, NOW);
-  expect(samples.map(({ timestamp }) => Date.parse(timestamp))).toEqual([
+  expect(samples(0, Infinity).map(({ timestamp }) => Date.parse(timestamp))).toEqual([
     at(TODAY - 6, 8),
     at(TODAY + 1, 9, 30),
   ]);

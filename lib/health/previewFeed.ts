@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@/lib/glucose/calendar';
-import { FAKE_MODES, type FakeMode, type FakeSample } from './FakeHealthSource';
+import { FAKE_MODES, type FakeMode, type FakeSample, type SamplesBetween } from './FakeHealthSource';
 import { seededSamples } from './seededSamples';
 import type { HealthStoreKind } from './types';
 
@@ -12,7 +12,8 @@ export interface PreviewTrace {
 export interface PreviewFeed {
   mode: FakeMode;
   kind: HealthStoreKind;
-  samples: FakeSample[];
+  /** Made as they are read, so that the launch does not wait for them. */
+  samples: SamplesBetween;
   /** Differs between feeds that must not share a database. */
   identity: string;
 }
@@ -21,7 +22,7 @@ const DAY_MS = 24 * HOUR_MS;
 const WEEK_MS = 7 * DAY_MS;
 
 /** Keeps each reading's weekday and time of day, in the browser's zone, and ends no earlier than now. */
-function movedUpToNow(trace: PreviewTrace, now: number): Pick<PreviewFeed, 'samples' | 'identity'> {
+function movedUpToNow(trace: PreviewTrace, now: number): PreviewTrace {
   const wallMsOf = ({ timestamp, offsetMinutes = 0 }: FakeSample): number => {
     const time = new Date(timestamp);
     return +time + (offsetMinutes || -time.getTimezoneOffset()) * MINUTE_MS;
@@ -41,7 +42,7 @@ function movedUpToNow(trace: PreviewTrace, now: number): Pick<PreviewFeed, 'samp
       leavesAt: moved(sample.leavesAt),
     };
   });
-  return { samples, identity: `${trace.name}+${weeks}` };
+  return { samples, name: `${trace.name}+${weeks}` };
 }
 
 /** How each `feed` choice changes a sample, given its age. */
@@ -74,19 +75,20 @@ export function previewFeed(
   const mode = FAKE_MODES.find((known) => known === query.get('store')) ?? 'granted';
   const days = Number(query.get('days') ?? 45);
   const feed = query.get('feed');
-  const from = new Date(now).setHours(-24 * days, 0, 0, 0);
-  const to = now + 2 * DAY_MS;
-  const base = trace
-    ? movedUpToNow(trace, now)
-    : { samples: seededSamples({ from, to }), identity: 'seeded' };
-  const samples = base.samples
-    .filter(({ timestamp }) => Date.parse(timestamp) >= from && Date.parse(timestamp) <= to)
-    .flatMap((sample) => FEEDS[feed ?? '']?.(sample, now - Date.parse(sample.timestamp)) ?? sample);
+  const first = new Date(now).setHours(-24 * days, 0, 0, 0);
+  const moved = trace && movedUpToNow(trace, now);
+  const plain: SamplesBetween = (from, to) =>
+    moved?.samples.filter(({ timestamp }) => Date.parse(timestamp) >= from && Date.parse(timestamp) <= to) ??
+    seededSamples({ from, to });
+  const samples: SamplesBetween = (from, to) =>
+    plain(Math.max(first, from), to).flatMap(
+      (sample) => FEEDS[feed ?? '']?.(sample, now - Date.parse(sample.timestamp)) ?? sample,
+    );
   const onIphone = query.get('phone') === 'ios' || mode === 'silent' || mode === 'locked';
   return {
     mode,
     kind: onIphone ? 'appleHealth' : 'healthConnect',
     samples,
-    identity: [base.identity, days, feed, mode === 'empty'].join(' '),
+    identity: [moved?.name ?? 'seeded', days, feed, mode === 'empty'].join(' '),
   };
 }

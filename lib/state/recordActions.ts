@@ -12,10 +12,11 @@ import { sync } from './services';
 import { changeView } from './settingsActions';
 import { getState, setState, showFlash } from './store';
 import { recompute } from './syncActions';
+import { withChanges } from './withChanges';
 
 async function showEntries(records: Records): Promise<void> {
   const { snapshot } = getState();
-  if (snapshot) setState({ snapshot: { ...snapshot, ...(await loadEntries(records, snapshot.today)) } });
+  if (snapshot) setState({ snapshot: withChanges(snapshot, await loadEntries(records, snapshot.today)) });
 }
 
 /** Shows the edit as soon as it is stored. What depends on it follows. */

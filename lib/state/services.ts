@@ -7,12 +7,14 @@ import type { Records } from '@/lib/storage/records';
 import { loadSnapshot } from '@/lib/storage/snapshot';
 import { createSync, type Sync } from '@/lib/sync/createSync';
 import { noteNotificationFailure } from './faults';
-import { setState } from './store';
+import { getState, setState } from './store';
 import { currentSettings } from './useSettings';
+import { withChanges } from './withChanges';
 
 /** Puts what is stored on the screens, together with the time that it is for. */
 export async function showStored(records: Records, now: number): Promise<void> {
-  setState({ loaded: true, snapshot: await loadSnapshot(records, currentSettings(), now), now });
+  const fresh = await loadSnapshot(records, currentSettings(), now);
+  setState({ loaded: true, snapshot: withChanges(getState().snapshot ?? fresh, fresh), now });
 }
 
 export const sync: Sync = createSync(

@@ -11,7 +11,7 @@ import type { TargetRange } from '@/lib/glucose/readings/tally';
 import { WINDOWS, windowSpan, type WindowName } from '@/lib/glucose/windows';
 import type { WindowStatus } from '@/lib/glucose/forecast/windowStatus';
 import type { Records } from '@/lib/storage/records';
-import { loadDate, type DateRecords, type Snapshot } from '@/lib/storage/snapshot';
+import { loadDate, reportOn, servesDate, type DateRecords, type Snapshot } from '@/lib/storage/snapshot';
 import { useSnapshot } from './useSnapshot';
 import { useStored, type Stored } from './useStored';
 import { useWindows } from './useWindows';
@@ -51,12 +51,12 @@ export function parseWindow(text: string): WindowName | null {
 function useDateRecords(date: DayNumber): Stored<DateRecords | null> {
   const snapshot = useSnapshot();
   const load = useCallback(
-    async (records: Records, { today, history }: Snapshot) =>
-      date === today ? null : loadDate(records, date, history.rules),
+    async (records: Records, held: Snapshot) =>
+      servesDate(held, date) ? null : loadDate(records, date, held.history.rules),
     [date],
   );
   const stored = useStored(load);
-  return date === snapshot.today ? { value: snapshot, failed: false } : stored;
+  return servesDate(snapshot, date) ? { value: snapshot, failed: false } : stored;
 }
 
 export function useDay(date: DayNumber): Stored<DayView> {
@@ -69,7 +69,7 @@ export function useDay(date: DayNumber): Stored<DayView> {
         range: records.history.rules,
         context: scoreContextOf(records.history, date, today),
         plot: plotOver(records.history, calendarSpan(date)),
-        report: records.reports[0] ?? null,
+        report: reportOn(records, date),
         answers: answersOn(records.answers, date),
       },
     [records, date, today],

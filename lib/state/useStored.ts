@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 import { appStorage } from '@/lib/storage/appStorage';
 import type { Records } from '@/lib/storage/records';
 import type { Snapshot } from '@/lib/storage/snapshot';
-import { useAppState } from './store';
+import { getState, useAppState } from './store';
+import { withChanges } from './withChanges';
 
 export interface Stored<T> {
   /** Null until first read. It stays while a newer one is on its way. */
@@ -10,22 +11,27 @@ export interface Stored<T> {
   failed: boolean;
 }
 
-/** Reads something that the snapshot does not hold, again after each sync. `load` must be memoised. */
+/** Reads something that the snapshot does not hold, again after each analysis. `load` must be memoised. */
 export function useStored<T>(load: (records: Records, snapshot: Snapshot) => Promise<T>): Stored<T> {
-  const snapshot = useAppState((state) => state.snapshot);
+  const takenAt = useAppState(({ snapshot }) => snapshot?.takenAt);
+  const history = useAppState(({ snapshot }) => snapshot?.history);
   const [stored, setStored] = useState<Stored<T>>({ value: null, failed: false });
   useEffect(() => {
+    const { snapshot } = getState();
     if (!snapshot) return;
     let wanted = true;
+    const adopt = (change: Partial<Stored<T>>): void => {
+      if (wanted) setStored((old) => withChanges(old, change));
+    };
     appStorage
       .read((records) => load(records, snapshot))
       .then(
-        (value) => wanted && setStored({ value, failed: false }),
-        () => wanted && setStored(({ value }) => ({ value, failed: true })),
+        (value) => adopt({ value, failed: false }),
+        () => adopt({ failed: true }),
       );
     return () => {
       wanted = false;
     };
-  }, [load, snapshot]);
+  }, [load, takenAt, history]);
   return stored;
 }

@@ -11,6 +11,7 @@ import { MIN_USABLE_DAYS } from '@/lib/glucose/readings/history';
 import { latestOf, type LatestReading } from '@/lib/glucose/readings/latest';
 import type { TargetRange } from '@/lib/glucose/readings/tally';
 import { WINDOWS, windowSpan } from '@/lib/glucose/windows';
+import { reportOn } from '@/lib/storage/snapshot';
 import { useAppState } from './store';
 import { useSettings } from './useSettings';
 import { useSnapshot } from './useSnapshot';
@@ -41,7 +42,7 @@ export function useReportDueAt(): number | null {
 
 export function useToday(): TodayView {
   const snapshot = useSnapshot();
-  const { today, history, reports, scores, lately, progress } = snapshot;
+  const { today, history, scores, lately, progress } = snapshot;
   const now = useAppState((state) => state.now);
   const windows = useWindows(snapshot, today);
   const usableDays = history.usableBefore(today).length;
@@ -52,7 +53,7 @@ export function useToday(): TodayView {
     range: history.rules,
     learnedDays: usableDays < MIN_USABLE_DAYS ? usableDays : null,
     olderBasis: olderBasisOf(history, today),
-    report: reports[0] ?? null,
+    report: reportOn(snapshot, today),
     reportDueAt: useReportDueAt(),
     reportFolded: wallTimeAt(now) >= windowSpan(today, 'dinner', history.rules).start,
     windows: progress.analysedOn === today ? windows : [],

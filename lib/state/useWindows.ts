@@ -13,12 +13,14 @@ import { useMoment, useSnapshot } from './useSnapshot';
 export function useWindows(records: DateRecords | null, date: DayNumber): WindowStatus[] {
   const { history, lately } = useSnapshot();
   const now = useAppState((state) => state.now);
+  const { history: days, forecasts } = records ?? {};
   return useMemo(() => {
-    if (!records) return [];
+    if (!days || !forecasts) return [];
     const moment = momentAt(now, lately.newest);
     const isUnderWay = windowAt(moment.time, history.rules).date === date;
-    return windowStatusesOn(records, date, moment, isUnderWay ? currentOutlook(history, lately, now) : null);
-  }, [records, date, history, lately, now]);
+    const outlook = isUnderWay ? currentOutlook(history, lately, now) : null;
+    return windowStatusesOn({ history: days, forecasts }, date, moment, outlook);
+  }, [days, forecasts, date, history, lately, now]);
 }
 
 export function useTrackRecord(): TrackRecord {

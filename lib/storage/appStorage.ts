@@ -9,19 +9,21 @@ const FILE_NAME = 'glucose.db';
 const file: SqlFile = {
   async open() {
     const database = await openDatabaseAsync(FILE_NAME);
-    /** Kept, since preparing and finalising are each a trip to the native side. */
-    const prepared = new Map<string, SQLiteStatement>();
+    /** Kept between uses, since preparing and finalising are each a trip to the native side. */
+    const idle = new Map<string, SQLiteStatement>();
 
     async function all<Row>(query: string, ...params: SqlValue[]): Promise<Row[]> {
-      const statement = prepared.get(query) ?? (await database.prepareAsync(query));
-      prepared.set(query, statement);
+      const kept = idle.get(query);
+      // A statement serves one call at a time.
+      idle.delete(query);
+      const statement = kept ?? (await database.prepareAsync(query));
       try {
-        return await (await statement.executeAsync<Row>(params)).getAllAsync();
-      } catch (error) {
-        prepared.delete(query);
+        const rows = await (await statement.executeAsync<Row>(params)).getAllAsync();
+        if (!idle.has(query)) idle.set(query, statement);
+        return rows;
+      } finally {
         // Finalising a failed statement reports the same error again.
-        await statement.finalizeAsync().catch(() => {});
-        throw error;
+        if (idle.get(query) !== statement) await statement.finalizeAsync().catch(() => {});
       }
     }
 
@@ -30,8 +32,8 @@ const file: SqlFile = {
       exec: (script) => database.execAsync(script),
       run: async (...call) => void (await all(...call)),
       async close() {
-        for (const statement of prepared.values()) await statement.finalizeAsync();
-        prepared.clear();
+        for (const statement of idle.values()) await statement.finalizeAsync();
+        idle.clear();
         await database.closeAsync();
       },
     };

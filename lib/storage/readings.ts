@@ -61,10 +61,8 @@ export function readingRecords(sql: Sql, stale: StaleRecords): ReadingRecords {
     const INTO = `INTO readings (id, epochMs, valueMgdl, offsetMinutes, source, manual)
       SELECT value ->> 0, value ->> 1, value ->> 2, ?, ?, ? FROM json_each(?)`;
     const IDS = '(SELECT value ->> 0 FROM json_each(?))';
-    await sql.run(
-      `DELETE FROM skippedSamples WHERE EXISTS (SELECT 1 FROM skippedSamples) AND key IN ${IDS}`,
-      rows,
-    );
+    if (await scalar(sql, 'SELECT 1 FROM skippedSamples'))
+      await sql.run(`DELETE FROM skippedSamples WHERE key IN ${IDS}`, rows);
     // Nearly always all are new, which spares looking each one up.
     await sql.run(`INSERT OR IGNORE ${INTO}`, ...params);
     if ((await scalar(sql, 'changes()')) === batch.length) return [];

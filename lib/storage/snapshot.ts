@@ -38,40 +38,54 @@ export interface Snapshot extends DateRecords, Entries, Present {
   progress: Progress;
 }
 
-export async function loadEntries(records: Records, today: DayNumber): Promise<Entries> {
-  return {
-    insights: await records.insights.all(),
-    leftOut: await records.days.leftOut(),
-    answers: await records.answers.between(Math.min(...answerableDates(today)), today),
-  };
+/** Lets the queries travel to the database together. */
+async function together<T extends object>(parts: { [Name in keyof T]: Promise<T[Name]> }): Promise<T> {
+  const entries = Object.entries(parts).map(async ([name, part]) => [name, await part]);
+  return Object.fromEntries(await Promise.all(entries));
 }
 
-export async function loadDate(records: Records, date: DayNumber, rules: Rules): Promise<DateRecords> {
-  return {
+export function loadEntries(records: Records, today: DayNumber): Promise<Entries> {
+  return together({
+    insights: records.insights.all(),
+    leftOut: records.days.leftOut(),
+    answers: records.answers.between(Math.min(...answerableDates(today)), today),
+  });
+}
+
+export function loadDate(records: Records, date: DayNumber, rules: Rules): Promise<DateRecords> {
+  return together({
     // The date's early hours belong to the forecast of the date before.
-    history: await records.days.historyFor(date - 1, date, rules, date - HISTORY_DAYS),
-    forecasts: await records.forecasts.between(date, date),
-    reports: await records.reports.between(date, date),
-    answers: await records.answers.between(date, date),
-  };
+    history: records.days.historyFor(date - 1, date, rules, date - HISTORY_DAYS),
+    forecasts: records.forecasts.between(date, date),
+    reports: records.reports.between(date, date),
+    answers: records.answers.between(date, date),
+  });
+}
+
+/** Whether the snapshot holds all that `loadDate` would load. */
+export function servesDate({ today }: Snapshot, date: DayNumber): boolean {
+  return date >= today - 1;
 }
 
 export async function loadSnapshot(records: Records, rules: Rules, now: number): Promise<Snapshot> {
   const today = phoneDateAt(now);
   const first = today - HISTORY_DAYS;
-  return {
-    takenAt: now,
-    today,
-    history: await records.days.historyFor(today - 1, today, rules, first),
-    forecasts: await records.forecasts.between(first, today),
-    reports: await records.reports.between(today, today),
-    firstDate: await records.days.firstDate(),
-    scores: await records.scores.between(first, today),
-    sourceNames: await records.sources.names(),
-    progress: await records.progress.get(),
-    ...(await records.present.get()),
-    ...(await loadEntries(records, today)),
-  };
+  const { present, entries, ...parts } = await together({
+    history: records.days.historyFor(today - 2, today, rules, first - 1),
+    forecasts: records.forecasts.between(first, today),
+    reports: records.reports.between(today - 1, today),
+    firstDate: records.days.firstDate(),
+    scores: records.scores.between(first, today),
+    sourceNames: records.sources.names(),
+    progress: records.progress.get(),
+    present: records.present.get(),
+    entries: loadEntries(records, today),
+  });
+  return { takenAt: now, today, ...parts, ...present, ...entries };
+}
+
+export function reportOn({ reports }: DateRecords, date: DayNumber): DayReport | null {
+  return reports.find((report) => report.date === date) ?? null;
 }
 
 /** The only period that the heatmap compares with and the snapshot does not hold. */

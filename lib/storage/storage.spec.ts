@@ -67,7 +67,7 @@ describe('what format 1 stored', () => {
     expect(await app.query('SELECT DISTINCT offsetMinutes FROM readings')).toEqual([{ offsetMinutes: -300 }]);
     expect(await app.scoreOn(TODAY - 1)).toMatchObject({ tbr: 1, score: 15 });
     const { history, reports } = await app.snapshot();
-    expect([history.windowsOn(TODAY - 3).dinner.tally.inRange, reports.length]).toEqual([0, 1]);
+    expect([history.windowsOn(TODAY - 3).dinner.tally.inRange, reports.at(-1).date]).toEqual([0, TODAY]);
   });
 });
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { weekdayOf } from '@/lib/glucose/calendar';
+import { reportOn } from '@/lib/storage/snapshot';
 import {
   at,
   HOUR,
@@ -12,13 +13,13 @@ import {
 } from '@/tests/support/fixtures';
 import { importedAt } from '@/tests/support/stored';
 
-const reportOf = async (app) => (await app.snapshot()).reports[0];
+const reportOf = async (app) => reportOn(await app.snapshot(), TODAY);
 const weekpartsIn = async (app) => (await app.snapshot()).insights.filter(({ type }) => type === 'weekpart');
 
 describe('the morning report', () => {
   it('is made at the first sync from the report time, and then stays', async () => {
     const app = await importedAt(weekendLunches(14), at(TODAY, 7, 14));
-    expect(await reportOf(app)).toBeUndefined();
+    expect(await reportOf(app)).toBeNull();
     await app.syncAt(at(TODAY, 7, 15));
     const report = await reportOf(app);
     expect(report).toMatchObject({

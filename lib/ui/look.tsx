@@ -1,5 +1,5 @@
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
 import { GAP, LARGER_TEXT_SCALE, MAX_TEXT_SCALE, PALETTES, type Palette } from './tokens';
 import { useViewport } from './viewport';
 
@@ -46,3 +46,17 @@ export function stylesFor<T extends StyleSheet.NamedStyles<T>>(build: (look: Loo
     return built.get(look)!;
   };
 }
+
+/** As `stylesFor`, with one style for each name of a set of tokens. */
+export function variantsOf<Name extends string>(
+  tokens: Record<Name, unknown>,
+  build: (name: Name, look: Look) => TextStyle,
+): () => Record<Name, TextStyle> {
+  const names = Object.keys(tokens) as Name[];
+  return stylesFor((look) => Object.fromEntries(names.map((name) => [name, build(name, look)]))) as never;
+}
+
+/** Each colour as a background. */
+export const useFills = variantsOf(PALETTES.light, (colour, { palette }) => ({
+  backgroundColor: palette[colour],
+}));

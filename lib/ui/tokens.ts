@@ -101,7 +101,7 @@ export const PALETTES = {
   darkStrong: { ...dark, ink: '#FFFFFF', inkMuted: '#D5E2DE' },
 } satisfies Record<string, Palette>;
 
-export const GAP = { hair: 2, tight: 4, snug: 6, small: 8, medium: 12, large: 16, wide: 24 };
+export const GAP = { none: 0, hair: 2, tight: 4, snug: 6, small: 8, medium: 12, large: 16, wide: 24 };
 
 export const CORNER = { field: 16, tile: 18, card: 24, round: 999 };
 

@@ -24,7 +24,8 @@ export function servePreview(port: number, trace?: PreviewTrace): Promise<Server
     ? `<script>globalThis.previewTrace=${JSON.stringify(trace).replaceAll('<', '\\u003c')}</script>`
     : '';
   const page = readFileSync(`${FOLDER}/index.html`, 'utf8').replace('</head>', () => `${script}</head>`);
-  const files = sirv(FOLDER, { dev: true, extensions: [] });
+  // The files' names hold their hashes, so the browser may keep them, and their compiled code, as a phone does.
+  const files = sirv(FOLDER, { maxAge: 86_400, immutable: true, extensions: [] });
   const server = createServer((request, response) =>
     files(
       request,

@@ -10,7 +10,7 @@ import { freshnessOf } from '@/lib/glucose/readings/latest';
 import { heatBlocksOf, HEATMAP_SPANS, heatRowsOf, type HeatBlock } from '@/lib/glucose/review/heatmap';
 import { periodDates, periodFiguresOf, type Bands, type PeriodFigures } from '@/lib/glucose/review/periods';
 import type { Measures } from '@/lib/glucose/review/score';
-import type { Snapshot } from '@/lib/storage/snapshot';
+import { reportOn, type Snapshot } from '@/lib/storage/snapshot';
 
 export type Block = Pick<HeatBlock, 'hour' | 'tir'> | null;
 export type Period =
@@ -48,11 +48,9 @@ function briefPeriod(period: PeriodFigures | null): Period {
 }
 
 /** What the screens would show. */
-export function summarise(
-  { today, history, forecasts, reports, scores, lately, notices }: Snapshot,
-  monthBefore: History,
-  now: number,
-): Summary {
+export function summarise(snapshot: Snapshot, monthBefore: History, now: number): Summary {
+  const { today, history, forecasts, scores, lately, notices } = snapshot;
+  const report = reportOn(snapshot, today);
   const time = wallTimeAt(now);
   const { newest } = lately;
   const { withheld = null } = currentOutlook(history, lately, now);
@@ -74,8 +72,8 @@ export function summarise(
     outlookWithheld: withheld,
     forecast: todays.map(({ date, dayType, actualTir, afterwards, ...figures }) => figures),
     report: {
-      headline: reports[0]?.headline ?? null,
-      body: reports[0] ? fillGlucosePlaceholders(reports[0].body, 'mgdl') : null,
+      headline: report?.headline ?? null,
+      body: report && fillGlucosePlaceholders(report.body, 'mgdl'),
       hardest: ranked.hardest?.window ?? null,
       best: ranked.best?.window ?? null,
     },

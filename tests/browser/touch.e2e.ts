@@ -32,6 +32,8 @@ test.beforeEach(async ({ page }) => {
 
 test('a double tap neither clears an answer nor falls through the closing sheet', async ({ page }) => {
   await button(page, /^Daily questions\./).click();
+  // The sheet has finished sliding in.
+  await expect(button(page, 'Skip')).toBeInViewport({ ratio: 1 });
   const yes = page.getByRole('radio', { name: 'Yes', exact: true }).first();
   await doubleTap(yes, () => expect(yes).toBeChecked());
   await doubleTap(button(page, 'Done'), () =>

@@ -2,7 +2,7 @@ import type { History } from '@/lib/glucose/readings/history';
 import type { Moment } from '@/lib/glucose/readings/latest';
 import { sum } from '@/lib/glucose/statistics';
 import { hasLowsMarker, SPIKE_RISKS, type SpikeRisk, type WindowForecast } from './forecast';
-import { outcomeOf } from './windowStatus';
+import { settledTir } from './windowStatus';
 
 export const MIN_TRACKED_WINDOWS = 7;
 
@@ -31,7 +31,7 @@ export function trackRecordOf(
 ): TrackRecord {
   const judged = forecasts
     .map((forecast) => ({ ...forecast, lived: history.windowsOn(forecast.date)[forecast.window] }))
-    .filter(({ lived }) => outcomeOf(lived, moment));
+    .filter(({ lived }) => settledTir(lived, moment) !== null);
   const counts = { windows: judged.length, inAdvance: judged.filter(({ afterwards }) => !afterwards).length };
   if (judged.length < MIN_TRACKED_WINDOWS) return { ...counts, results: null };
 

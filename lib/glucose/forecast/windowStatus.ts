@@ -5,8 +5,8 @@ import type { Moment } from '@/lib/glucose/readings/latest';
 import type { Low } from '@/lib/glucose/readings/lows';
 import { isAsleep, WINDOWS, type DatedWindow } from '@/lib/glucose/windows';
 import {
-  actualTirOf,
   basisOf,
+  coveredTir,
   findForecast,
   hasLowsMarker,
   isEarlyEstimate,
@@ -58,9 +58,14 @@ function phaseOf(span: Span, { time, awaitedAfter }: Moment): WindowStatus['phas
   return awaitedAfter < span.end ? 'awaited' : 'passed';
 }
 
-export function outcomeOf(lived: LivedWindow, moment: Moment): Outcome | null {
-  const tir = actualTirOf(lived, moment.time);
-  if (tir === null || phaseOf(lived.span, moment) !== 'passed') return null;
+/** Null until the window has passed and enough of its readings are in. */
+export function settledTir(lived: LivedWindow, moment: Moment): number | null {
+  return phaseOf(lived.span, moment) === 'passed' ? coveredTir(lived) : null;
+}
+
+function outcomeOf(lived: LivedWindow, moment: Moment): Outcome | null {
+  const tir = settledTir(lived, moment);
+  if (tir === null) return null;
   const [p25, p75] = new Pool().addSlots(lived.slots, 1).percentiles(0.25, 0.75);
   return { p25, p75, tir };
 }
