@@ -102,7 +102,7 @@ export const MIGRATIONS: readonly string[] = [
     epochMs INTEGER NOT NULL,
     valueMgdl NUMERIC NOT NULL,
     id TEXT NOT NULL UNIQUE,
-    timestamp TEXT GENERATED ALWAYS AS (strftime('%Y-%m-%dT%H:%M:%fZ', epochMs / 1000.0, 'unixepoch')) VIRTUAL,
+    timestamp TEXT GENERATED ALWAYS AS (replace(datetime(epochMs / 1000.0, 'unixepoch', 'subsec'), ' ', 'T') || 'Z') VIRTUAL,
     offsetMinutes INTEGER NOT NULL,
     source TEXT NOT NULL,
     manual INTEGER NOT NULL,

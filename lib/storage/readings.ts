@@ -32,6 +32,16 @@ function batchesOf(readings: readonly StoredReading[]): StoredReading[][] {
   return batches;
 }
 
+function timesOf(readings: readonly { epochMs: number }[]): Interval {
+  let [first, last] = [Infinity, -Infinity];
+  for (let i = 0; i < readings.length; i++) {
+    const { epochMs } = readings[i];
+    if (epochMs < first) first = epochMs;
+    if (epochMs > last) last = epochMs;
+  }
+  return { first, last };
+}
+
 export function readingRecords(sql: Sql, stale: StaleRecords): ReadingRecords {
   /** A few JSON texts cross the native bridge far faster than thousands of rows. */
   async function load({ first, last }: Interval, fields: readonly string[]): Promise<StoredReading[]> {
@@ -56,10 +66,12 @@ export function readingRecords(sql: Sql, stale: StaleRecords): ReadingRecords {
 
   /** Stores one batch, and returns the stored readings that it displaces by having their ids. */
   async function insert(batch: readonly StoredReading[]): Promise<{ epochMs: number }[]> {
-    const rows = JSON.stringify(batch.map((one) => [one.id, one.epochMs, one.valueMgdl]));
-    const params = [batch[0].offsetMinutes, batch[0].source, Number(batch[0].manual), rows];
+    const [{ epochMs, offsetMinutes, source, manual }] = batch;
+    // Times count from the first, since small integers are much quicker to print and to parse.
+    const rows = JSON.stringify(batch.map((one) => [one.id, one.epochMs - epochMs, one.valueMgdl]));
+    const params = [epochMs, offsetMinutes, source, Number(manual), rows];
     const INTO = `INTO readings (id, epochMs, valueMgdl, offsetMinutes, source, manual)
-      SELECT value ->> 0, value ->> 1, value ->> 2, ?, ?, ? FROM json_each(?)`;
+      SELECT value ->> 0, ? + (value ->> 1), value ->> 2, ?, ?, ? FROM json_each(?)`;
     const IDS = '(SELECT value ->> 0 FROM json_each(?))';
     if (await scalar(sql, 'SELECT 1 FROM skippedSamples'))
       await sql.run(`DELETE FROM skippedSamples WHERE key IN ${IDS}`, rows);
@@ -94,9 +106,7 @@ export function readingRecords(sql: Sql, stale: StaleRecords): ReadingRecords {
         );
       }
       if (changed.length === 0) return;
-      const first = changed.reduce((earliest, { epochMs }) => Math.min(earliest, epochMs), Infinity);
-      const last = changed.reduce((latest, { epochMs }) => Math.max(latest, epochMs), -Infinity);
-      await stale.mark({ of: 'readings', times: { first, last } });
+      await stale.mark({ of: 'readings', times: timesOf(changed) });
     },
 
     newestAt: (now) => scalar(sql, 'SELECT max(epochMs) FROM readings WHERE epochMs <= ?', now),
