@@ -38,7 +38,7 @@ const config: ExpoConfig = {
   name: 'Glucose Forecast',
   slug: 'glucose-forecast-companion',
   scheme: 'glucoseforecast',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

@@ -2,13 +2,15 @@ import { SplashScreen, Stack, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { PillButton } from '@/components/common/buttons';
 import { Message } from '@/components/common/Message';
+import { NOTHING_DELETED } from '@/components/common/wording';
 import { ProblemMessage } from '@/components/health/problems';
-import { STORE_NAMES, wordingFor } from '@/components/health/wording';
+import { STORE_NAMES, wordingFor, REMEDY_LABELS } from '@/components/health/wording';
 import { DeleteAll } from '@/components/settings/DeleteAll';
 import { CentredPage } from '@/components/shell/CentredPage';
+import { Flash } from '@/components/shell/Flash';
 import { Shell } from '@/components/shell/Shell';
 import { useStackOptions } from '@/components/shell/SubPage';
-import { Flash } from '@/components/shell/Flash';
+import { TITLES } from '@/components/shell/titles';
 import { launch, runApp } from '@/lib/state/lifecycle';
 import { deleteAllData } from '@/lib/state/settingsActions';
 import { hideFlash, useAppState } from '@/lib/state/store';
@@ -18,19 +20,7 @@ import { useFontsReady } from '@/lib/ui/fonts';
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Routes and their titles. A screen without one sets its own. */
-const BEHIND_SETUP = {
-  figures: 'All figures',
-  lows: 'Lows',
-  settings: 'Settings',
-  sources: 'Sources',
-  record: 'Track record',
-  feedback: 'Feedback',
-  notice: 'Disclaimer',
-  'insight/[id]': 'Insight',
-  'day/[date]': '',
-  'window/[date]/[window]': '',
-};
+const { help, privacy, questions, ...BEHIND_SETUP } = TITLES;
 
 const NO_HEADER = { headerShown: false };
 
@@ -50,6 +40,7 @@ function Routes(): ReactElement {
           name="questions"
           options={{
             ...NO_HEADER,
+            title: questions,
             presentation: 'transparentModal',
             animation: 'fade',
             contentStyle: { backgroundColor: 'transparent' },
@@ -62,9 +53,9 @@ function Routes(): ReactElement {
         </Stack.Protected>
       ))}
       <Stack.Protected guard={stage === 'done' || importing}>
-        <Stack.Screen name="help" options={{ title: 'Getting readings in' }} />
+        <Stack.Screen name="help" options={{ title: help }} />
       </Stack.Protected>
-      <Stack.Screen name="privacy" options={{ title: 'Privacy' }} />
+      <Stack.Screen name="privacy" options={{ title: privacy }} />
     </Stack>
   );
 }
@@ -117,9 +108,9 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElemen
         <Message
           icon="alert-circle-outline"
           title="Something went wrong"
-          text={`This screen could not be shown. Nothing has been deleted.\n\nCause: ${error}`}
+          text={`This screen could not be shown. ${NOTHING_DELETED}\n\nCause: ${error}`}
         >
-          <PillButton label="Try again" onPress={retry} />
+          <PillButton label={REMEDY_LABELS.retry} onPress={retry} />
         </Message>
       </CentredPage>
     </AppShell>

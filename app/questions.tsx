@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { QuestionsForm } from '@/components/questions/QuestionsForm';
 import { Sheet } from '@/components/shell/Sheet';
 import { goBack } from '@/components/shell/SubPage';
+import { TITLES } from '@/components/shell/titles';
 import { noteQuestionsShown, saveAnswer } from '@/lib/state/recordActions';
 import { useQuestions } from '@/lib/state/useQuestions';
 
@@ -18,7 +19,7 @@ export default function Questions(): ReactElement | null {
   }, [due, today, openedOn]);
   if (today !== openedOn) return null;
   return (
-    <Sheet label="Daily questions" onClose={goBack}>
+    <Sheet label={TITLES.questions} onClose={goBack}>
       <QuestionsForm days={days} onAnswer={saveAnswer} onClose={goBack} />
     </Sheet>
   );

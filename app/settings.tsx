@@ -15,6 +15,7 @@ import { PreferencesFields } from '@/components/settings/PreferencesFields';
 import { LeaveGuard } from '@/components/shell/LeaveGuard';
 import { openHelp, openPrivacy } from '@/components/shell/links';
 import { SubPage } from '@/components/shell/SubPage';
+import { TITLES } from '@/components/shell/titles';
 import { SourceList } from '@/components/sources/SourceList';
 import { appInfo, openSystemSettings } from '@/lib/state/device';
 import { changeSettings, changeView, deleteAllData, preferSource } from '@/lib/state/settingsActions';
@@ -49,7 +50,7 @@ function FurtherDown(): ReactElement {
         </ListCard>
       </Titled>
       {totals && (
-        <Titled title="Sources">
+        <Titled title={TITLES.sources}>
           <SourceList sources={totals.sources} preferred={settings.preferredSource} onPrefer={preferSource} />
         </Titled>
       )}
@@ -63,10 +64,14 @@ function FurtherDown(): ReactElement {
       </Titled>
       <Titled title="About">
         <ListCard>
-          <LinkRow icon="help-circle-outline" label="Getting readings in" onPress={openHelp} />
-          <LinkRow icon="mail-outline" label="Feedback" onPress={() => router.push('/feedback')} />
-          <LinkRow icon="lock-closed-outline" label="Privacy" onPress={openPrivacy} />
-          <LinkRow icon="document-text-outline" label="Disclaimer" onPress={() => router.push('/notice')} />
+          <LinkRow icon="help-circle-outline" label={TITLES.help} onPress={openHelp} />
+          <LinkRow icon="mail-outline" label={TITLES.feedback} onPress={() => router.push('/feedback')} />
+          <LinkRow icon="lock-closed-outline" label={TITLES.privacy} onPress={openPrivacy} />
+          <LinkRow
+            icon="document-text-outline"
+            label={TITLES.notice}
+            onPress={() => router.push('/notice')}
+          />
         </ListCard>
         <Note centred>
           {name} {version}

@@ -30,7 +30,7 @@ export default function Setup(): ReactElement {
       <PageTitle title="Set up" subtitle="You can change all of this later." />
       {askingAgain && (
         <Banner
-          tone="warn"
+          tint="warn"
           icon="alert-circle-outline"
           title="Please check these settings"
           text="Some of them could not be read, and now show a default. Your readings and answers are kept."

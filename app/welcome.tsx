@@ -6,6 +6,7 @@ import { Introduction } from '@/components/setup/Introduction';
 import { Notice } from '@/components/setup/Notice';
 import { CentredPage } from '@/components/shell/CentredPage';
 import { openPrivacy } from '@/components/shell/links';
+import { TITLES } from '@/components/shell/titles';
 import { acceptNotice } from '@/lib/state/setupActions';
 
 export default function Welcome(): ReactElement {
@@ -18,7 +19,7 @@ export default function Welcome(): ReactElement {
       </Notice>
       <PillButton label="Continue" disabled={!understood} onPress={acceptNotice} />
       <Row style={{ justifyContent: 'center' }}>
-        <TextButton label="Privacy" onPress={openPrivacy} />
+        <TextButton label={TITLES.privacy} onPress={openPrivacy} />
       </Row>
     </CentredPage>
   );

@@ -1,5 +1,4 @@
 import { router, useIsFocused } from 'expo-router';
-
 import { useEffect, type ReactElement } from 'react';
 import { MainTabs } from '@/components/shell/MainTabs';
 import { onNotificationTap } from '@/lib/state/device';

@@ -20,6 +20,7 @@ import { QuestionsCard } from '@/components/questions/QuestionsCard';
 import { openDay } from '@/components/shell/links';
 import { Page } from '@/components/shell/Page';
 import { PageTitle } from '@/components/shell/PageTitle';
+import { TITLES } from '@/components/shell/titles';
 import { usePullToSync } from '@/components/shell/usePullToSync';
 import { FeedNotices } from '@/components/sources/FeedNotices';
 import { LearningCard } from '@/components/today/LearningCard';
@@ -70,12 +71,16 @@ function AtAGlance(): ReactElement {
     <Column gap="snug">
       <PageTitle title="Today" subtitle={formatDate(today, 'long')}>
         <SyncButton />
-        <IconButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />
+        <IconButton
+          icon="settings-outline"
+          label={TITLES.settings}
+          onPress={() => router.push('/settings')}
+        />
       </PageTitle>
       <Banners />
       {olderBasis && (
         <Banner
-          tone="plain"
+          tint="plain"
           icon="calendar-outline"
           title="This forecast rests on older days"
           text={`${olderBasis.days} of your last ${olderBasis.of} full days were on or before ${formatPastDate(olderBasis.upTo, today)}.`}
@@ -102,7 +107,7 @@ function FurtherDown(): ReactElement {
       <ChartCard title="Last night and today" {...useTodayPlot()} now={useWallTime()} />
       <ListCard>
         <LinkRow icon="calendar-outline" label="Yesterday" onPress={() => openDay(days[1].date)} />
-        <LinkRow icon="ribbon-outline" label="Track record" onPress={() => router.push('/record')} />
+        <LinkRow icon="ribbon-outline" label={TITLES.record} onPress={() => router.push('/record')} />
       </ListCard>
       {clear.length > 0 && (
         <Titled title="Insights">

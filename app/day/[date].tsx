@@ -5,6 +5,7 @@ import { Card } from '@/components/common/Card';
 import { Later } from '@/components/common/Later';
 import { ToggleRow } from '@/components/common/rows';
 import { Titled } from '@/components/common/Titled';
+import { MORNING_REPORT } from '@/components/common/wording';
 import { DayEvents } from '@/components/day/DayEvents';
 import { DayStepper } from '@/components/day/DayStepper';
 import { DayWindows } from '@/components/day/DayWindows';
@@ -36,7 +37,7 @@ function DayStory({ date }: { date: DayNumber }): ReactElement {
       <Later>
         <ChartCard plot={day.plot} range={range} now={time} />
         <DayEvents context={context} answers={day.answers} />
-        <Titled title="Morning report">
+        <Titled title={MORNING_REPORT}>
           {report ? <ReportCard report={report} /> : <NoReport dueAt={context.final ? null : reportDueAt} />}
         </Titled>
         <DayWindows windows={day.windows} />

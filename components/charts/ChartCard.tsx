@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Card } from '@/components/common/Card';
-import { useFormats } from '@/components/common/formats';
 import { ColourKey, type KeyItem } from '@/components/common/ColourKey';
+import { useFormats } from '@/components/common/formats';
 import { TitleLine } from '@/components/common/Titled';
 import { Note } from '@/components/common/Txt';
 import { DISPLAY_LIMITS, isOffScale } from '@/lib/format/glucose';

@@ -1,6 +1,6 @@
 import { clampForDisplay, toWholeMgdl, type Unit } from '@/lib/format/glucose';
-import type { GlucosePlot } from '@/lib/glucose/plot';
 import type { Span } from '@/lib/glucose/calendar';
+import type { GlucosePlot } from '@/lib/glucose/plot';
 import { SPIKE_MGDL, type TargetRange } from '@/lib/glucose/readings/tally';
 
 /** Charts are laid out in mg/dL whatever the unit; only their labels change. */

@@ -4,7 +4,7 @@ import { useLook } from '@/lib/ui/look';
 import { CORNER, GAP, type Colour } from '@/lib/ui/tokens';
 import { Txt } from './Txt';
 
-export const TONES = {
+export const TINTS = {
   accent: { ink: 'accentInk', wash: 'accentWash' },
   good: { ink: 'goodInk', wash: 'goodWash' },
   warn: { ink: 'warnInk', wash: 'warnWash' },
@@ -13,7 +13,7 @@ export const TONES = {
   plain: { ink: 'inkMuted', wash: 'sunken' },
 } satisfies Record<string, { ink: Colour; wash: Colour }>;
 
-export type Tone = keyof typeof TONES;
+export type Tint = keyof typeof TINTS;
 
 const SHAPE = {
   borderRadius: CORNER.field,
@@ -22,14 +22,14 @@ const SHAPE = {
   maxWidth: '100%',
 } as const;
 
-export function Badge({ tone, text }: { tone: Tone; text: string }): ReactElement {
-  const { ink, wash } = TONES[tone];
+export function Badge({ tint, text }: { tint: Tint; text: string }): ReactElement {
+  const { ink, wash } = TINTS[tint];
   const { palette } = useLook();
   return (
     <View
       style={[
         SHAPE,
-        { backgroundColor: palette[wash], borderColor: palette[tone === 'bare' ? 'divider' : wash] },
+        { backgroundColor: palette[wash], borderColor: palette[tint === 'bare' ? 'divider' : wash] },
       ]}
     >
       <Txt size="small" bold colour={ink}>

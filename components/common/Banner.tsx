@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useLook } from '@/lib/ui/look';
 import { GAP } from '@/lib/ui/tokens';
-import { TONES, type Tone } from './Badge';
+import { TINTS, type Tint } from './Badge';
 import { TextButton } from './buttons';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -15,15 +15,15 @@ export interface BannerAction {
 }
 
 interface BannerProps {
-  tone: Tone;
+  tint: Tint;
   icon: IconName;
   title: string;
   text: string;
   actions?: BannerAction[];
 }
 
-export function Banner({ tone, icon, title, text, actions = [] }: BannerProps): ReactElement {
-  const { ink, wash } = TONES[tone];
+export function Banner({ tint, icon, title, text, actions = [] }: BannerProps): ReactElement {
+  const { ink, wash } = TINTS[tint];
   const { cramped } = useLook();
   return (
     <Card

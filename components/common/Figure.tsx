@@ -13,7 +13,7 @@ interface FigureProps {
 /** A large number, with its unit on the same baseline. */
 export function Figure({ value, suffix, size = 'figure', colour }: FigureProps): ReactElement {
   return (
-    <Row wrap gap="tight" style={{ alignItems: 'baseline' }}>
+    <Row wrap gap="small" style={{ alignItems: 'baseline' }}>
       <Txt bold size={size} colour={colour}>
         {value}
       </Txt>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useLook } from '@/lib/ui/look';
 import type { Colour } from '@/lib/ui/tokens';
-import { Column, FILL, Row } from './layout';
 import { Swatch } from './ColourKey';
+import { Column, FILL, Row } from './layout';
 import { FactRow } from './rows';
 import { Note, Txt } from './Txt';
 

@@ -50,7 +50,7 @@ export function DayEvents({
           {answered.map((question) => (
             <Badge
               key={question}
-              tone={answers[question] ? 'accent' : 'plain'}
+              tint={answers[question] ? 'accent' : 'plain'}
               text={capitalise(
                 `${answers[question] ? '' : 'no '}${QUESTION_WORDS[question].thing.replace(/^a /, '')}`,
               )}

@@ -3,21 +3,21 @@ import { Platform } from 'react-native';
 import { Banner } from '@/components/common/Banner';
 
 const OUTCOMES = {
-  queued: { tone: 'good', title: 'Thank you', text: 'Mail has the message, and sends it from there.' },
-  draftSaved: { tone: 'accent', title: 'Not sent yet', text: 'The message is among your drafts in Mail.' },
-  cancelled: { tone: 'accent', title: 'Not sent', text: 'Your text is still above.' },
+  queued: { tint: 'good', title: 'Thank you', text: 'Mail has the message, and sends it from there.' },
+  draftSaved: { tint: 'accent', title: 'Not sent yet', text: 'The message is among your drafts in Mail.' },
+  cancelled: { tint: 'accent', title: 'Not sent', text: 'Your text is still above.' },
   opened: {
-    tone: 'accent',
+    tint: 'accent',
     title: 'Your text stays here',
     text: 'This app cannot tell whether your mail app sent it. If it did, thank you.',
   },
   noAccount: {
-    tone: 'warn',
+    tint: 'warn',
     title: Platform.OS === 'ios' ? 'Apple Mail has no account' : 'No mail app was found',
     text: 'Your text is still above.',
   },
   failed: {
-    tone: 'warn',
+    tint: 'warn',
     title: 'The message was not sent',
     text: 'The mail app failed, or could not be opened.',
   },
@@ -34,7 +34,7 @@ interface MailOutcomeProps {
 export function MailOutcome({ result, supportAddress, ...on }: MailOutcomeProps): ReactElement | null {
   if (!result) return null;
   const outcome = OUTCOMES[result];
-  if (outcome.tone !== 'warn') return <Banner icon="mail-outline" {...outcome} />;
+  if (outcome.tint !== 'warn') return <Banner icon="mail-outline" {...outcome} />;
   return (
     <Banner
       icon="mail-outline"

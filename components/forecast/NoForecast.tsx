@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useFormats } from '@/components/common/formats';
 import { Message } from '@/components/common/Message';
-import { MIN_USABLE_DAYS } from '@/lib/glucose/readings/history';
 import type { WindowStatus } from '@/lib/glucose/forecast/windowStatus';
+import { MIN_USABLE_DAYS } from '@/lib/glucose/readings/history';
 import { noForecastText } from './wording';
 
 export function NoForecast({

@@ -36,7 +36,7 @@ function HitRow({ text, icon, colour, bar, hits, of }: HitRowProps): ReactElemen
       <Icon name={icon} colour={colour} size={28} />
       <Column gap="tight" style={FILL}>
         <Txt>
-          {text} <Txt bold>{outOf(hits, of, 'time').replace(' of ', '\u00a0of\u00a0')}</Txt>
+          {text} <Txt bold>{outOf(hits, of, 'time').replaceAll(' ', '\u00a0')}</Txt>
         </Txt>
         <Meter share={hits / of} colour={bar} />
       </Column>

@@ -13,14 +13,10 @@ import { WINDOW_WORDS } from '@/lib/glucose/windows';
 
 function PatternRows({ count, serious, usualMinutes, cluster, spread }: LowPattern): ReactElement {
   const formats = useFormats();
-  const times = spread.start === spread.end ? formats.time(spread.start) : formats.span(spread);
+  const times = spread.start === spread.end ? formats.time(spread.start) : `Varies, ${formats.span(spread)}`;
   return (
     <>
-      {cluster ? (
-        <FactRow name="Usual time" value={formats.span(cluster)} />
-      ) : (
-        <FactRow name={count === 1 ? 'Time' : 'Times'} value={times} />
-      )}
+      <FactRow name={count === 1 ? 'Time' : 'Usual time'} value={cluster ? formats.span(cluster) : times} />
       <FactRow name={count === 1 ? 'Length' : 'Usual length'} value={formatDuration(usualMinutes)} />
       <FactRow
         name={`Serious (under ${formats.glucose(SERIOUS_LOW_MGDL)})`}

@@ -24,7 +24,7 @@ const ROW = {
   flexDirection: 'row',
   alignItems: 'center',
   gap: GAP.small,
-  paddingVertical: GAP.hair,
+  paddingVertical: GAP.tight,
 } as const;
 
 /** A window in brief, marked by what happened in it and never by what was forecast. */

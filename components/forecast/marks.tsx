@@ -6,7 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { Note } from '@/components/common/Txt';
 import type { WindowStatus } from '@/lib/glucose/forecast/windowStatus';
 import { weatherOf } from './weather';
-import { lowsMarkerText, lowsText, lowWarning, outlookNote, riskText } from './wording';
+import { lowsMarkerText, lowsText, lowWarning, outlookNote, riskText, EARLY_ESTIMATE } from './wording';
 
 interface MarkProps {
   status: WindowStatus;
@@ -18,7 +18,7 @@ export function WeatherIcon({ status, size }: MarkProps & { size: number }): Rea
 }
 
 export function RiskBadge({ status }: MarkProps): ReactElement | null {
-  return status.risk && <Badge tone={weatherOf(status).tone} text={riskText(status.risk)} />;
+  return status.risk && <Badge tint={weatherOf(status).tint} text={riskText(status.risk)} />;
 }
 
 export function LowWarning({ status }: MarkProps): ReactElement | null {
@@ -36,7 +36,7 @@ export function ForecastNotes({ status }: MarkProps): ReactElement {
       {phase === 'now' && !nearLow && lows.length > 0 && <Flag kind="low">So far {lowsText(lows)}</Flag>}
       {forecast?.lowsMarker && <Flag kind="low">{lowsMarkerText(forecast, formats)}</Flag>}
       {note !== null && <Note>{note}</Note>}
-      {forecast?.early && <Note>Early estimate</Note>}
+      {forecast?.early && <Note>{EARLY_ESTIMATE}</Note>}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { Formats } from '@/components/common/formats';
+import { NOT_ENOUGH_DATA } from '@/components/common/wording';
 import { formatPercent, outOf, plural, roundHalfUp } from '@/lib/format/numbers';
 import { formatDuration } from '@/lib/format/times';
 import type { SpikeRisk } from '@/lib/glucose/forecast/forecast';
@@ -8,7 +9,7 @@ import type { Low } from '@/lib/glucose/readings/lows';
 import { SPIKE_MGDL } from '@/lib/glucose/readings/tally';
 import { WINDOW_WORDS, type WindowName } from '@/lib/glucose/windows';
 
-export const NOT_ENOUGH_DATA = 'Not enough data';
+export const EARLY_ESTIMATE = 'Early estimate';
 export const ON_THEIR_WAY = 'Readings are still on their way';
 
 export function windowName(window: WindowName): string {
@@ -116,7 +117,7 @@ export function spokenStatus(status: WindowStatus, formats: Formats): string {
     risk && riskText(risk),
     forecast?.lowsMarker && lowsMarkerText(forecast, formats),
     outlookNote(status, formats),
-    forecast?.early && 'Early estimate',
+    forecast?.early && EARLY_ESTIMATE,
     outcome ? `Actual: ${inRangeText(outcome.tir)}` : noOutcomeText(status),
     lows.length > 0 && lowsText(lows),
     spiked && spikeText(formats),

@@ -4,7 +4,7 @@ import { Card } from '@/components/common/Card';
 import { Titled } from '@/components/common/Titled';
 import { Topics } from '@/components/common/Topics';
 import { Txt } from '@/components/common/Txt';
-import { ACCESS_STEPS, STORE_NAMES, writerHelp, type StoreKind } from './wording';
+import { ACCESS_STEPS, STORE_NAMES, writerHelp, type StoreKind, REMEDY_LABELS } from './wording';
 
 export function HealthHelp({
   kind,
@@ -25,7 +25,7 @@ export function HealthHelp({
       <Titled title="2. Into this app">
         <Card>
           <Txt>{ACCESS_STEPS[kind]}</Txt>
-          <PillButton label="Open Settings" onPress={onOpenSettings} />
+          <PillButton label={REMEDY_LABELS.openSettings} onPress={onOpenSettings} />
         </Card>
       </Titled>
     </>

@@ -54,8 +54,8 @@ export function ProblemBanner({
   if (!wording) return null;
   const look =
     problem === 'delayed'
-      ? ({ tone: 'accent', icon: 'time-outline' } as const)
-      : ({ tone: 'warn', icon: 'alert-circle-outline' } as const);
+      ? ({ tint: 'accent', icon: 'time-outline' } as const)
+      : ({ tint: 'warn', icon: 'alert-circle-outline' } as const);
   return <Banner {...look} title={wording.title} text={textOf(wording, props)} actions={actions} />;
 }
 

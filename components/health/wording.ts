@@ -1,4 +1,6 @@
 import type { Topic } from '@/components/common/Topics';
+import { DELETE_ALL, NOTHING_DELETED } from '@/components/common/wording';
+import { HISTORY_DAYS } from '@/lib/glucose/readings/history';
 import { DEXCOM_DELAY_HOURS } from '@/lib/glucose/readings/latest';
 
 const DEXCOM_DELAY = `Dexcom readings arrive ${DEXCOM_DELAY_HOURS} hours late`;
@@ -88,7 +90,7 @@ function wordingsFor(kind: StoreKind) {
     },
     unreadable: {
       title: 'Your stored data could not be read',
-      text: 'Nothing has been deleted. Try again, or restart the phone. If that does not help, “Delete all data” starts afresh.',
+      text: `${NOTHING_DELETED} Try again, or restart the phone. If that does not help, “${DELETE_ALL}” starts afresh.`,
       remedies: ['retry'],
       showsCause: true,
     },
@@ -100,12 +102,12 @@ function wordingsFor(kind: StoreKind) {
     },
     newer: {
       title: 'Your data is from a newer version',
-      text: 'Update the app to open it. Nothing has been deleted.',
+      text: `Update the app to open it. ${NOTHING_DELETED}`,
       remedies: ['retry'],
     },
     empty: {
       title: noRecentData,
-      text: `${store} has no glucose readings from the last 30 days. Your CGM’s app has to be set to write them there.`,
+      text: `${store} has no glucose readings from the last ${HISTORY_DAYS} days. Your CGM’s app has to be set to write them there.`,
       remedies: ['help'],
     },
     noneCount: {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { TONES, type Tone } from '@/components/common/Badge';
+import { TINTS, type Tint } from '@/components/common/Badge';
 import { Banner } from '@/components/common/Banner';
 import { TappableCard } from '@/components/common/Card';
 import { useFormats } from '@/components/common/formats';
@@ -18,9 +18,9 @@ interface BlockBannersProps {
   onMark(name: BlockName | null): void;
 }
 
-const LOOKS: Record<BlockName, { title: string; tone: Tone }> = {
-  hardest: { title: 'Hardest hours', tone: 'warn' },
-  best: { title: 'Best hours', tone: 'good' },
+const LOOKS: Record<BlockName, { title: string; tint: Tint }> = {
+  hardest: { title: 'Hardest hours', tint: 'warn' },
+  best: { title: 'Best hours', tint: 'good' },
 };
 
 export function BlockBanners({ blocks: { hardest, best }, marked, onMark }: BlockBannersProps): ReactElement {
@@ -29,7 +29,7 @@ export function BlockBanners({ blocks: { hardest, best }, marked, onMark }: Bloc
   if (!hardest || !best) {
     return (
       <Banner
-        tone="plain"
+        tint="plain"
         icon="hourglass-outline"
         title="Not enough readings in these days"
         text="Your hardest and best hours show once there are two full hours to compare."
@@ -39,7 +39,7 @@ export function BlockBanners({ blocks: { hardest, best }, marked, onMark }: Bloc
   if (hardest === best) {
     return (
       <Banner
-        tone="accent"
+        tint="accent"
         icon="swap-horizontal"
         title="No hours stand out"
         text={`Every 2-hour block was ${blockText(best)}.`}
@@ -49,15 +49,14 @@ export function BlockBanners({ blocks: { hardest, best }, marked, onMark }: Bloc
   const banner = (name: BlockName): ReactElement => {
     const block = { hardest, best }[name];
     const { title } = LOOKS[name];
-    const tone = name === 'hardest' && block.cause === 'lows' ? 'alert' : LOOKS[name].tone;
+    const tint = name === 'hardest' && block.cause === 'lows' ? 'alert' : LOOKS[name].tint;
     const hours = hoursText(block.hour, 2, formats);
     const chosen = marked === name;
     return (
       <TappableCard
         tick
-
         label={`${title}: ${hours}, ${blockText(block)}. ${chosen ? 'Unmark' : 'Mark'} them in the grid`}
-        fill={TONES[tone].wash}
+        fill={TINTS[tint].wash}
         style={{
           flexGrow: 1,
           gap: 0,
@@ -69,7 +68,7 @@ export function BlockBanners({ blocks: { hardest, best }, marked, onMark }: Bloc
         }}
         onPress={() => onMark(chosen ? null : name)}
       >
-        <Txt size="small" bold colour={TONES[tone].ink}>
+        <Txt size="small" bold colour={TINTS[tint].ink}>
           {title}
         </Txt>
         <Txt bold>{hours}</Txt>

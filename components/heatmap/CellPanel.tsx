@@ -4,6 +4,7 @@ import { useFormats } from '@/components/common/formats';
 import type { IconName } from '@/components/common/Icon';
 import { Column, FILL, Row } from '@/components/common/layout';
 import { Note, Txt } from '@/components/common/Txt';
+import { NOT_ENOUGH_DATA } from '@/components/common/wording';
 import { openDay } from '@/components/shell/links';
 import { formatDate } from '@/lib/format/dates';
 import { stylesFor, useLook } from '@/lib/ui/look';
@@ -46,9 +47,7 @@ export function CellPanel({ picker: { picked, step, clear } }: { picker: CellPic
             {formatDate(date, cramped ? 'row' : 'medium')}, {hoursText(hour, 1, formats)}
           </Note>
           <Txt size={cramped ? 'body' : 'lead'} bold>
-            {cell.mean === null
-              ? 'Not enough data'
-              : `Mean ${formats.glucose(cell.mean)} ${formats.unitLabel}`}
+            {cell.mean === null ? NOT_ENOUGH_DATA : `Mean ${formats.glucose(cell.mean)} ${formats.unitLabel}`}
           </Txt>
           <Note>{cellDetail(cell, formats)}</Note>
         </Column>

@@ -1,20 +1,20 @@
 import { useDeferredValue, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
+import { ColourKey } from '@/components/common/ColourKey';
 import { useFormats } from '@/components/common/formats';
 import { Column } from '@/components/common/layout';
-import { ColourKey } from '@/components/common/ColourKey';
+import { Mark } from '@/components/common/Mark';
 import { Note } from '@/components/common/Txt';
+import { LEFT_OUT } from '@/components/common/wording';
 import type { DayNumber } from '@/lib/format/dates';
-import type { HeatRow } from '@/lib/glucose/review/heatmap';
 import { SPIKE_MGDL, type TargetRange } from '@/lib/glucose/readings/tally';
+import type { HeatRow } from '@/lib/glucose/review/heatmap';
 import { useLook } from '@/lib/ui/look';
 import { TYPE_SCALE } from '@/lib/ui/tokens';
 import { CELL_GAP, geometryFor, GRID_PADDING } from './geometry';
 import { GridRow, LowFoot } from './GridRow';
-import { Mark } from '@/components/common/Mark';
 import type { CellPlace } from './useCellPicker';
-import { LEFT_OUT } from './wording';
 
 interface GridProps {
   /** Oldest first. The newest is drawn on top. */

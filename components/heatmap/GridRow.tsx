@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useFormats } from '@/components/common/formats';
+import { Mark } from '@/components/common/Mark';
 import { Tappable } from '@/components/common/Tappable';
 import { Note } from '@/components/common/Txt';
 import { formatDate, type DayNumber } from '@/lib/format/dates';
 import type { HeatRow } from '@/lib/glucose/review/heatmap';
 import { stylesFor, useLook } from '@/lib/ui/look';
 import { CELL_GAP, geometryFor, GRID_PADDING, nearestHour } from './geometry';
-import { Mark } from '@/components/common/Mark';
 import { rowSummary } from './wording';
 
 interface GridRowProps {

@@ -1,12 +1,11 @@
 import type { Formats } from '@/components/common/formats';
+import { LEFT_OUT } from '@/components/common/wording';
 import { formatDate } from '@/lib/format/dates';
 import { formatPercent, plural } from '@/lib/format/numbers';
-import { HEATMAP_SPANS, type HeatBlock, type HeatCell, type HeatRow } from '@/lib/glucose/review/heatmap';
 import { SPIKE_MGDL, type Level } from '@/lib/glucose/readings/tally';
+import { HEATMAP_SPANS, type HeatBlock, type HeatCell, type HeatRow } from '@/lib/glucose/review/heatmap';
 
 export const SPAN_OPTIONS = HEATMAP_SPANS.map((value) => ({ value, label: `${value} days` }));
-
-export const LEFT_OUT = 'Left out of your patterns';
 
 export function hoursText(hour: number, length: number, formats: Formats): string {
   return formats.span({ start: hour * 60, end: (hour + length) * 60 });

@@ -6,7 +6,7 @@ import { DISMISSAL_DAYS } from '@/lib/glucose/insights/lifecycle';
 export function HiddenInsights({ count, onRestore }: { count: number; onRestore(): void }): ReactElement {
   return (
     <Banner
-      tone="accent"
+      tint="accent"
       icon="eye-off-outline"
       title={`${plural(count, 'insight')} hidden`}
       text={`Dismissing one hides it for ${DISMISSAL_DAYS} days, with others of its type for that part of the day.`}

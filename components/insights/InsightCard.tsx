@@ -21,8 +21,8 @@ const TYPE_TAGS: Record<InsightType, string> = {
 export function InsightTags({ insight }: { insight: Insight }): ReactElement {
   return (
     <Row wrap="spaced" gap="tight">
-      <Badge tone="accent" text={TYPE_TAGS[insight.type]} />
-      {insight.couldBeChance && <Badge tone="plain" text="Could be chance" />}
+      <Badge tint="accent" text={TYPE_TAGS[insight.type]} />
+      {insight.couldBeChance && <Badge tint="plain" text="Could be chance" />}
     </Row>
   );
 }

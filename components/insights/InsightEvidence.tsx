@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Bars } from '@/components/charts/Bars';
 import { Card } from '@/components/common/Card';
+import { ColourKey } from '@/components/common/ColourKey';
 import { Figure } from '@/components/common/Figure';
 import { Column } from '@/components/common/layout';
-import { ColourKey } from '@/components/common/ColourKey';
 import { Heading, Note, Txt } from '@/components/common/Txt';
 import { formatDate, formatDates } from '@/lib/format/dates';
 import { formatPercent, percentOf, plural } from '@/lib/format/numbers';

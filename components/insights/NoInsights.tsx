@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Message } from '@/components/common/Message';
-import { MIN_USABLE_DAYS } from '@/lib/glucose/readings/history';
 import { MIN_EFFECT_POINTS } from '@/lib/glucose/insights/compare';
 import { MIN_EVENT_DAYS, MIN_GROUP_DAYS } from '@/lib/glucose/insights/find';
+import { MIN_USABLE_DAYS } from '@/lib/glucose/readings/history';
 
 export function NoInsights({ usableDays }: { usableDays: number }): ReactElement {
   if (usableDays < MIN_USABLE_DAYS) {

@@ -22,7 +22,7 @@ export function EventRow({ kind, title, detail, serious }: EventRowProps): React
         <Flag kind={kind} size="body">
           {title}
         </Flag>
-        {serious && <Badge tone="alert" text="Serious" />}
+        {serious && <Badge tint="alert" text="Serious" />}
       </Row>
       <Note>{detail}</Note>
     </Column>

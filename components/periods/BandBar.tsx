@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ColourKey } from '@/components/common/ColourKey';
 import { useFormats } from '@/components/common/formats';
 import { Row } from '@/components/common/layout';
-import { ColourKey } from '@/components/common/ColourKey';
 import { formatPercent } from '@/lib/format/numbers';
 import type { TargetRange } from '@/lib/glucose/readings/tally';
 import { BANDS, type Bands } from '@/lib/glucose/review/periods';

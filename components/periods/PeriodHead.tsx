@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/common/Banner';
 import { Message } from '@/components/common/Message';
 import { Heading } from '@/components/common/Txt';
-import { NOT_ENOUGH_DATA } from '@/components/forecast/wording';
+import { NOT_ENOUGH_DATA } from '@/components/common/wording';
 import { formatDate, formatDateSpan } from '@/lib/format/dates';
 import type { Periods } from '@/lib/glucose/review/periods';
 import { coverageText } from './wording';
@@ -21,7 +21,7 @@ export function PeriodHead({ days, dates, shown }: Periods): ReactElement {
       )}
       {shown && !shown.wellWorn && (
         <Banner
-          tone="warn"
+          tint="warn"
           icon="alert-circle-outline"
           title={`Readings cover only ${coverageText(shown.wear)} of these days`}
           text="This page describes that time alone. There may have been lows in the gaps."

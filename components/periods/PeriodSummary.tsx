@@ -5,6 +5,7 @@ import { Figure } from '@/components/common/Figure';
 import { Row } from '@/components/common/layout';
 import { Tappable } from '@/components/common/Tappable';
 import { Note } from '@/components/common/Txt';
+import { TITLES } from '@/components/shell/titles';
 import { formatPercent, plural } from '@/lib/format/numbers';
 import type { TargetRange } from '@/lib/glucose/readings/tally';
 import type { Periods } from '@/lib/glucose/review/periods';
@@ -52,7 +53,7 @@ export function PeriodSummary({
           text={`${formatPercent(below)} low · ${plural(lows.length, 'low')}`}
         />
         <Note>{formatPercent(bands.high + bands.veryHigh)} high</Note>
-        <SmallLink to="/figures" colour="accentInk" text="All figures" />
+        <SmallLink to="/figures" colour="accentInk" text={TITLES.figures} />
       </Row>
     </Card>
   );

@@ -3,6 +3,7 @@ import { PillButton } from '@/components/common/buttons';
 import { Labelled } from '@/components/common/Labelled';
 import { Segments } from '@/components/common/Segments';
 import { Heading, Note } from '@/components/common/Txt';
+import { TITLES } from '@/components/shell/titles';
 import { formatDate, type DayNumber } from '@/lib/format/dates';
 import { QUESTION_WORDS, type Question, type QuestionDay } from '@/lib/glucose/insights/questions';
 
@@ -27,7 +28,7 @@ export function QuestionsForm({ days, onAnswer, onClose }: QuestionsFormProps): 
   }));
   return (
     <>
-      <Heading size="lead">Daily questions</Heading>
+      <Heading size="lead">{TITLES.questions}</Heading>
       <Segments label="Day" options={options.reverse()} value={day.date} onChange={setChosen} />
       {day.asked.map(({ question, answer }) => (
         <Labelled key={question} label={QUESTION_WORDS[question].prompt}>
@@ -40,8 +41,7 @@ export function QuestionsForm({ days, onAnswer, onClose }: QuestionsFormProps): 
         </Labelled>
       ))}
       <Note>
-        Answers are saved as you tap. Tap one again to take it back. Today’s count from tomorrow, once the day
-        is over.
+        Answers are saved as you tap. Tap one again to take it back. Today’s answers count from tomorrow.
       </Note>
       <PillButton
         kind={day.answered > 0 ? 'filled' : 'outlined'}

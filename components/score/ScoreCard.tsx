@@ -5,14 +5,15 @@ import { useFormats } from '@/components/common/formats';
 import { Column, Divider, FILL, Row, SHRINK } from '@/components/common/layout';
 import { Meter } from '@/components/common/Meter';
 import { Note, Txt } from '@/components/common/Txt';
-import { NOT_ENOUGH_DATA, ON_THEIR_WAY } from '@/components/forecast/wording';
+import { NOT_ENOUGH_DATA } from '@/components/common/wording';
+import { ON_THEIR_WAY } from '@/components/forecast/wording';
 import { formatPercent } from '@/lib/format/numbers';
 import { DAY_MINUTES } from '@/lib/format/times';
 import type { WallTime } from '@/lib/glucose/calendar';
 import { FULL_POINTS, SCORE_PARTS, STEADY_CV } from '@/lib/glucose/review/score';
 import type { ScoreContext, ScoreExplanation } from '@/lib/glucose/review/scoreContext';
 import { useLook } from '@/lib/ui/look';
-import { costText, lowsText, noScoreText, spikesText, usualText } from './wording';
+import { costText, dayLowsText, noScoreText, spikesText, usualText } from './wording';
 
 const PARTS = {
   tir: { name: 'Time in range', colour: 'barInRange' },
@@ -55,7 +56,7 @@ export function ScoreCard({ context, until, awaitedAfter = Infinity }: ScoreCard
   const formats = useFormats();
   const { cramped } = useLook();
   const { date, final, explanation } = context;
-  const [lows, spikes] = [lowsText(context), spikesText(context, formats)];
+  const [lows, spikes] = [dayLowsText(context), spikesText(context, formats)];
   return (
     <Card>
       {!final && (

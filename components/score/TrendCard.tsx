@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { Bars } from '@/components/charts/Bars';
 import { Card } from '@/components/common/Card';
-import { Row } from '@/components/common/layout';
 import { ColourKey } from '@/components/common/ColourKey';
+import { Row } from '@/components/common/layout';
 import { Heading, Note } from '@/components/common/Txt';
 import { formatDate } from '@/lib/format/dates';
 import { plural } from '@/lib/format/numbers';

@@ -24,7 +24,7 @@ export function usualText({ usual }: ScoreExplanation, final: boolean): string |
   );
 }
 
-export function lowsText({ lows, minutesBelow }: ScoreContext): string | null {
+export function dayLowsText({ lows, minutesBelow }: ScoreContext): string | null {
   const serious = lows.filter((low) => low.serious).length;
   const count = `${plural(lows.length, 'low')}${serious > 0 ? ` (${serious} serious)` : ''}`;
   return lows.length > 0 ? `${count}, ${formatDuration(minutesBelow)} below range` : null;

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { PillButton } from '@/components/common/buttons';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { DELETE_ALL } from '@/components/common/wording';
 
 export function DeleteAll({ storeName, onDelete }: { storeName: string; onDelete(): void }): ReactElement {
   const [asking, setAsking] = useState(false);
@@ -9,12 +10,12 @@ export function DeleteAll({ storeName, onDelete }: { storeName: string; onDelete
       <PillButton
         kind="destructive"
         icon="trash-outline"
-        label="Delete all data"
+        label={DELETE_ALL}
         onPress={() => setAsking(true)}
       />
       {asking && (
         <ConfirmDialog
-          title="Delete all data?"
+          title={`${DELETE_ALL}?`}
           text={`Every reading, score, report, answer and setting in this app will be gone for good. ${storeName} keeps its own readings.`}
           confirmLabel="Delete everything"
           cancelLabel="Keep my data"

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { ToggleRow } from '@/components/common/rows';
-import { Titled } from '@/components/common/Titled';
 import { TimeBox } from '@/components/common/TimeBox';
+import { Titled } from '@/components/common/Titled';
+import { REMEDY_LABELS } from '@/components/health/wording';
 
 interface Settings {
   reportTime: string;
@@ -49,7 +50,7 @@ export function NotificationFields({
       </Card>
       {status !== 'working' && (settings.notifyReport || settings.notifyInsights) && (
         <Banner
-          tone="warn"
+          tint="warn"
           icon="notifications-off-outline"
           title={
             status === 'refused'
@@ -57,7 +58,7 @@ export function NotificationFields({
               : 'Notifications could not be scheduled'
           }
           text="Your report and insights still appear when you open it."
-          actions={[{ label: 'Open Settings', onPress: onOpenSettings }]}
+          actions={[{ label: REMEDY_LABELS.openSettings, onPress: onOpenSettings }]}
         />
       )}
     </Titled>

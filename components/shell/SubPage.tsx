@@ -4,6 +4,7 @@ import { useMemo, type ComponentProps, type ReactElement, type ReactNode } from 
 import { ActivityIndicator } from 'react-native';
 import { IconButton } from '@/components/common/buttons';
 import { Message } from '@/components/common/Message';
+import { NOTHING_DELETED } from '@/components/common/wording';
 import { useLook } from '@/lib/ui/look';
 import { TYPE_SCALE, TYPEFACE } from '@/lib/ui/tokens';
 import { Page } from './Page';
@@ -59,7 +60,7 @@ export function Pending({ failed }: { failed: boolean }): ReactElement {
     <Message
       icon="alert-circle-outline"
       title="This could not be read"
-      text="Nothing has been deleted. Go back and open it again."
+      text={`${NOTHING_DELETED} Go back and open it again.`}
     />
   );
 }

@@ -14,7 +14,7 @@ export function FeedNotices({ notices, sourceNames }: FeedNoticesProps): ReactEl
   return notices.map(({ kind, sources }) => (
     <Banner
       key={kind}
-      tone="warn"
+      tint="warn"
       icon="alert-circle-outline"
       {...noticeText(
         kind,

@@ -1,6 +1,6 @@
 import { listOf } from '@/lib/format/words';
 import { STUCK_HOURS } from '@/lib/glucose/readings/choose';
-import type { FeedNotice } from '@/lib/glucose/readings/notices';
+import { NOTICE_HOURS, type FeedNotice } from '@/lib/glucose/readings/notices';
 import type { SourceSummary } from '@/lib/glucose/readings/verdicts';
 
 export const LEFT_OUT_REASONS: Record<Exclude<keyof SourceSummary['counts'], 'used'>, string> = {
@@ -18,7 +18,7 @@ export function noticeText(kind: FeedNotice['kind'], names: string[]): { title: 
   return {
     disagree: {
       title: 'Your sources disagree',
-      text: `${sources} gave very different values for the same times in the last 24 hours, so a low may be missing from your figures. Choose the source you trust.`,
+      text: `${sources} gave very different values for the same times in the last ${NOTICE_HOURS} hours, so a low may be missing from your figures. Choose the source you trust.`,
     },
     stuck: {
       title: 'A sensor seems to have been stuck',

@@ -38,6 +38,8 @@ const CARD = {
   paddingHorizontal: 10,
 };
 
+const LITTLE_DATA = 'Little data';
+
 const FLAGS = { low: 'low', inRange: undefined, high: 'high', veryHigh: 'high' } as const;
 
 function FactCard({
@@ -96,7 +98,7 @@ function nightFact({ phase, lows, outcome }: WindowStatus): Fact {
       detail: isWhole ? lengthOf(lows) : 'so far',
     };
   if (outcome) return { name, value: formatPercent(outcome.tir), detail: 'in range' };
-  return { name, detail: isWhole ? 'Little data' : phase === 'now' ? 'Under way' : 'On its way' };
+  return { name, detail: isWhole ? LITTLE_DATA : phase === 'now' ? 'Under way' : 'On its way' };
 }
 
 export function NowCards({ latest, lastNight, score, onOpenScore }: NowCardsProps): ReactElement {
@@ -108,7 +110,7 @@ export function NowCards({ latest, lastNight, score, onOpenScore }: NowCardsProp
       <FactCard
         name="Score so far"
         value={score?.value.toString()}
-        detail={score ? `to ${formats.time(score.until)}` : 'Little data'}
+        detail={score ? `to ${formats.time(score.until)}` : LITTLE_DATA}
         onPress={onOpenScore}
       />
     </Row>

@@ -4,6 +4,7 @@ import { useFormats } from '@/components/common/formats';
 import { Icon } from '@/components/common/Icon';
 import { FILL, Row } from '@/components/common/layout';
 import { Note, Txt } from '@/components/common/Txt';
+import { MORNING_REPORT } from '@/components/common/wording';
 import { fillGlucosePlaceholders } from '@/lib/format/glucose';
 import type { DayReport } from '@/lib/glucose/forecast/report';
 import { CORNER, GAP, MIN_TARGET } from '@/lib/ui/tokens';
@@ -21,7 +22,7 @@ export function ReportCard({ report, folded }: { report: DayReport; folded?: boo
   const [open, setOpen] = useState(false);
   const body = fillGlucosePlaceholders(report.body, useFormats().unit);
   const isWhole = open || !folded;
-  const label = `Morning report: ${report.headline}. ${isWhole ? body : ''}`;
+  const label = `${MORNING_REPORT}: ${report.headline}. ${isWhole ? body : ''}`;
   const content = (
     <>
       <Row>

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { parseRange, rangeAsText, wakeTimeError } from './preferences';
 import { applySettings, DEFAULT_SETTINGS } from '@/lib/storage/settings';
+import { parseRange, rangeAsText, wakeTimeError } from './preferences';
 
 const parse = (low, high, unit = 'mgdl') => parseRange({ low, high }, unit, DEFAULT_SETTINGS);
 

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { TODAY, wall } from '@/tests/support/fixtures';
 import { toHhmm } from '@/lib/format/times';
 import { DEFAULT_SETTINGS } from '@/lib/storage/settings';
+import { TODAY, wall } from '@/tests/support/fixtures';
 import { isAsleep, windowAt, WINDOWS, windowSpan } from './windows';
 
 const FRIDAY = TODAY + 2;

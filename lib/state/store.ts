@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { phoneClock, uses24HourClock } from '@/lib/device/clock';
 import type { HealthFailure } from '@/lib/health/types';
-import type { Snapshot } from '@/lib/storage/snapshot';
 import type { StorageFailure } from '@/lib/storage/errors';
+import type { Snapshot } from '@/lib/storage/snapshot';
 import type { ImportProgress } from '@/lib/sync/types';
 
 export interface FlashMessage {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { appStorage } from '@/lib/storage/appStorage';
 import type { Records } from '@/lib/storage/records';
 import type { Snapshot } from '@/lib/storage/snapshot';
+import { sync } from './services';
 import { getState, useAppState } from './store';
 import { withChanges } from './withChanges';
 
@@ -23,7 +23,7 @@ export function useStored<T>(load: (records: Records, snapshot: Snapshot) => Pro
     const adopt = (change: Partial<Stored<T>>): void => {
       if (wanted) setStored((old) => withChanges(old, change));
     };
-    appStorage
+    sync
       .read((records) => load(records, snapshot))
       .then(
         (value) => adopt({ value, failed: false }),

@@ -1,10 +1,10 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { phoneDateAt } from '@/lib/glucose/calendar';
 import type { WindowForecast } from '@/lib/glucose/forecast/forecast';
-import { HISTORY_DAYS, type History, type Rules } from '@/lib/glucose/readings/history';
-import type { Insight } from '@/lib/glucose/insights/types';
-import { answerableDates, type DailyAnswer } from '@/lib/glucose/insights/questions';
 import type { DayReport } from '@/lib/glucose/forecast/report';
+import { answerableDates, type DailyAnswer } from '@/lib/glucose/insights/questions';
+import type { Insight } from '@/lib/glucose/insights/types';
+import { HISTORY_DAYS, type History, type Rules } from '@/lib/glucose/readings/history';
 import { periodDates } from '@/lib/glucose/review/periods';
 import type { DayScore } from '@/lib/glucose/review/score';
 import type { Present } from './present';

@@ -90,7 +90,6 @@ export function singleRowOf<Row>(
 export interface DatedTable<Row> {
   /** Oldest first, both ends included. */
   between(first: DayNumber, last: DayNumber): Promise<Row[]>;
-
   save(rows: readonly Row[]): Promise<void>;
   replaceBetween(first: DayNumber, last: DayNumber, rows: readonly Row[]): Promise<void>;
 }

@@ -1,8 +1,8 @@
 import type { NotificationScheduler, NotificationText } from '@/lib/device/types';
 import { toMinutes } from '@/lib/format/times';
 import { instantOf, wallTimeAt } from '@/lib/glucose/calendar';
-import type { Settings } from '@/lib/storage/settings';
 import { wakeTimeOn, windowAt } from '@/lib/glucose/windows';
+import type { Settings } from '@/lib/storage/settings';
 
 const REPORT: NotificationText = {
   topic: 'report',

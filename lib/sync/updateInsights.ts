@@ -1,7 +1,7 @@
 import { HOUR_MS, phoneDateAt } from '@/lib/glucose/calendar';
-import type { Rules } from '@/lib/glucose/readings/history';
 import { findPatterns } from '@/lib/glucose/insights/find';
 import { reconcile, visibleInsights } from '@/lib/glucose/insights/lifecycle';
+import type { Rules } from '@/lib/glucose/readings/history';
 import type { Records } from '@/lib/storage/records';
 
 const MIN_INTERVAL_MS = 2 * HOUR_MS;

@@ -46,7 +46,10 @@ const LAYOUT = {
   record_delimiter: ['\r\n', '\n', '\r'],
 };
 
-/** The one that splits the header. Allowing all at once would also split a decimal comma. */
+/**
+ * The one with which csv-parse splits the header. Allowing all at once would also split a decimal comma,
+ * and its `delimiter_auto` throws on a byte-order mark, an accent or a quoted field.
+ */
 function delimiterOf(bytes: Buffer): string | undefined {
   const header = { ...LAYOUT, quote: false, to: 1 };
   return [',', ';', '\t'].find((delimiter) => parse(bytes, { ...header, delimiter })[0]?.length > 1);

@@ -245,7 +245,7 @@ describe('everyday use', () => {
     await settle();
     expect(screen).toHavePathname('/');
     await waitUntil(at(TODAY + 1, 19));
-    expect(screen.getByText(/Today’s count from tomorrow/)).toBeOnTheScreen();
+    expect(screen.getByText(/Today’s answers count from tomorrow/)).toBeOnTheScreen();
   });
 
   it('says how many insights are hidden, and brings them back', async () => {

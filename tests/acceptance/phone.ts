@@ -14,7 +14,6 @@ export const freshSystem = () => ({
   /** What the user does in the composer, or the error that it ends with. */
   composer: 'sent',
   mails: [],
-
   timePicker: null,
   /** Statements that match fail with this message. */
   failingSql: null,

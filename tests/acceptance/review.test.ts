@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { nodeSqlFile } from '@/scripts/support/nodeStorage';
 import { at, samplesOf, TODAY } from '@/tests/support/fixtures';
 import { phone } from './phone';
 import { level, open, sees, seesNo, setUp, tap, waitUntil } from './user';
@@ -64,4 +65,17 @@ it('leaves a day out of the patterns, with Undo, through a re-sync and a restart
   await tap('Score');
   expect(screen.getByLabelText(/^Tue 9 Jun\. Score 40\.[^]*Left out/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Mon 8 Jun\. Not enough data/)).toBeOnTheScreen();
+});
+
+it('mends a damaged day that only the period before reads', async () => {
+  await setUp(level(62), { now: at(TODAY - 32, 9) });
+  await waitUntil(at(TODAY, 9));
+  screen.unmount();
+  const sql = await nodeSqlFile(`${phone.folder}/glucose.db`).open();
+  await sql.run("UPDATE days SET slots = '{' WHERE date = '2026-04-20'");
+  await sql.close();
+  await open();
+  await tap('Heatmap');
+  await tap('30 days');
+  sees('100% in the 30 days before');
 });

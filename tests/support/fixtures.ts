@@ -2,8 +2,8 @@ import { fromDateKey } from '@/lib/format/dates';
 import { midnightOf } from '@/lib/glucose/calendar';
 import { chooseReadings } from '@/lib/glucose/readings/choose';
 import { History } from '@/lib/glucose/readings/history';
-import { DEFAULT_SETTINGS } from '@/lib/storage/settings';
 import { buildSlots, groupByDate, slotIndexAt } from '@/lib/glucose/readings/slots';
+import { DEFAULT_SETTINGS } from '@/lib/storage/settings';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;

@@ -2,11 +2,11 @@ import type { DayNumber } from '@/lib/format/dates';
 import { roundHalfUp } from '@/lib/format/numbers';
 import { DAY_MINUTES } from '@/lib/format/times';
 import type { Span, WallTime } from '@/lib/glucose/calendar';
+import { Pool } from '@/lib/glucose/pool';
 import { MIN_USABLE_DAYS, type History } from '@/lib/glucose/readings/history';
 import { PLAUSIBLE_MGDL } from '@/lib/glucose/readings/samples';
 import { SLOT_MINUTES } from '@/lib/glucose/readings/slots';
 import { SPIKE_MGDL } from '@/lib/glucose/readings/tally';
-import { Pool } from '@/lib/glucose/pool';
 
 export interface Projection {
   p25: number;

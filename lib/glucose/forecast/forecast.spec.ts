@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { historyOf, isWeekend, TODAY, wall } from '@/tests/support/fixtures';
 import { weekdayOf } from '@/lib/glucose/calendar';
+import { historyOf, isWeekend, TODAY, wall } from '@/tests/support/fixtures';
 import { forecastFor, hasLowsMarker, keepProvenance, olderBasisOf, spikeRiskOf } from './forecast';
 import { matchFor } from './matching';
 import { trackRecordOf } from './trackRecord';

@@ -1,11 +1,11 @@
 import type { DayNumber } from '@/lib/format/dates';
 import type { WallTime } from '@/lib/glucose/calendar';
-import { MIN_USABLE_DAYS, type History, type LivedWindow } from '@/lib/glucose/readings/history';
-import { atLeast } from '@/lib/glucose/statistics';
-import { matchFor, weightOf, type MatchKind } from './matching';
 import { Pool } from '@/lib/glucose/pool';
+import { MIN_USABLE_DAYS, type History, type LivedWindow } from '@/lib/glucose/readings/history';
 import { coversSpan } from '@/lib/glucose/readings/slots';
+import { atLeast } from '@/lib/glucose/statistics';
 import { isAsleep, WINDOWS, windowSpan, type DatedWindow, type WindowName } from '@/lib/glucose/windows';
+import { matchFor, weightOf, type MatchKind } from './matching';
 
 export const SPIKE_RISKS = ['low', 'medium', 'high'] as const;
 export type SpikeRisk = (typeof SPIKE_RISKS)[number];

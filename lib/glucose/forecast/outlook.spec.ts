@@ -2,12 +2,12 @@ import * as fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { usedOf } from '@/lib/glucose/readings/choose';
 import { latelyIn } from '@/lib/glucose/readings/latest';
+import { livedSpan } from '@/lib/glucose/windows';
 import { historyFrom, judge, MINUTE, pointsOf, readingsFrom, TODAY, wall } from '@/tests/support/fixtures';
 import { plotOver } from './band';
-import { forecastFor } from './forecast';
 import { projectFrom } from './bentDays';
+import { forecastFor } from './forecast';
 import { currentOutlook } from './outlook';
-import { livedSpan } from '@/lib/glucose/windows';
 
 beforeEach(() => void (process.env.TZ = 'UTC'));
 

@@ -1,10 +1,10 @@
+import { roundHalfUp } from '@/lib/format/numbers';
 import { DAY_MINUTES } from '@/lib/format/times';
 import { MINUTE_MS, phoneOffsetAt, wallTimeAt, type WallTime } from '@/lib/glucose/calendar';
 import type { History } from '@/lib/glucose/readings/history';
 import { freshnessOf, type Lately } from '@/lib/glucose/readings/latest';
 import type { Reading } from '@/lib/glucose/readings/samples';
 import { SLOT_MINUTES, slotIndexAt, type Slot } from '@/lib/glucose/readings/slots';
-import { roundHalfUp } from '@/lib/format/numbers';
 import { windowAt, windowSpan, type DatedWindow } from '@/lib/glucose/windows';
 import { projectFrom, TREND_SLOTS, type Projection } from './bentDays';
 

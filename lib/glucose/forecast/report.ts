@@ -1,15 +1,15 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { glucosePlaceholder } from '@/lib/format/glucose';
 import { formatPercent, outOf } from '@/lib/format/numbers';
-import { capitalise, decapitalise } from '@/lib/format/words';
 import { DAY_MINUTES, toMinutes } from '@/lib/format/times';
+import { capitalise, decapitalise } from '@/lib/format/words';
 import type { DayType, WallTime } from '@/lib/glucose/calendar';
-import { hasLowsMarker, SPIKE_RISKS, type WindowForecast } from './forecast';
-import { MIN_USABLE_DAYS } from '@/lib/glucose/readings/history';
 import type { Finding } from '@/lib/glucose/insights/types';
-import { atLeast, greatest } from '@/lib/glucose/statistics';
+import { MIN_USABLE_DAYS } from '@/lib/glucose/readings/history';
 import { SPIKE_MGDL } from '@/lib/glucose/readings/tally';
+import { atLeast, greatest } from '@/lib/glucose/statistics';
 import { WINDOW_WORDS } from '@/lib/glucose/windows';
+import { hasLowsMarker, SPIKE_RISKS, type WindowForecast } from './forecast';
 
 export interface DayReport {
   date: DayNumber;

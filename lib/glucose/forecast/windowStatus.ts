@@ -1,5 +1,6 @@
 import type { DayNumber } from '@/lib/format/dates';
 import type { Span } from '@/lib/glucose/calendar';
+import { Pool } from '@/lib/glucose/pool';
 import type { History, LivedWindow } from '@/lib/glucose/readings/history';
 import type { Moment } from '@/lib/glucose/readings/latest';
 import type { Low } from '@/lib/glucose/readings/lows';
@@ -17,7 +18,6 @@ import type { SpikeRisk, WindowForecast } from './forecast';
 import { lowPatternOf, type LowPattern } from './lowPattern';
 import { matchFor } from './matching';
 import { LOW_REASONS, type Outlook } from './outlook';
-import { Pool } from '@/lib/glucose/pool';
 
 /** How a window went. */
 export interface Outcome {

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { weekdayOf } from '@/lib/glucose/calendar';
-import { NO_ANSWERS } from './questions';
 import { historyOf, isWeekend, TODAY } from '@/tests/support/fixtures';
 import { findPatterns } from './find';
+import { NO_ANSWERS } from './questions';
 
 /** With waking at 06:00 a morning has 60 slots, so 9 of them are exactly 15 points. */
 const WAKE = { wakeWeekday: '06:00', wakeWeekend: '06:00', untilHour: 6 };

@@ -3,12 +3,12 @@ import { plural } from '@/lib/format/numbers';
 import { listOf } from '@/lib/format/words';
 import { dayTypeOf, weekdayOf } from '@/lib/glucose/calendar';
 import { coveredTir } from '@/lib/glucose/forecast/forecast';
-import { MIN_USABLE_DAYS, type History } from '@/lib/glucose/readings/history';
 import { similarWeekdays } from '@/lib/glucose/forecast/matching';
-import { QUESTION_WORDS, QUESTIONS, type DailyAnswer } from './questions';
+import { MIN_USABLE_DAYS, type History } from '@/lib/glucose/readings/history';
 import { WINDOWS } from '@/lib/glucose/windows';
 import { compareSides, directionOf, type Comparison, type DayTir, type Side } from './compare';
 import { longTrendIn } from './longTrend';
+import { QUESTION_WORDS, QUESTIONS, type DailyAnswer } from './questions';
 import type { Finding } from './types';
 
 export const MIN_GROUP_DAYS = 4;

@@ -1,11 +1,11 @@
 import type { DayNumber } from '@/lib/format/dates';
 import { DAY_MINUTES } from '@/lib/format/times';
 import { dateOf, datesFrom, midnightOf, type Span } from '@/lib/glucose/calendar';
+import { WINDOWS, windowSpan, type WakeTimes, type WindowName } from '@/lib/glucose/windows';
 import { findLows, type Low } from './lows';
 import { isUsableDay, type Slot, type SlotsByDate } from './slots';
 import { tallyOf, type Tally, type TargetRange } from './tally';
 import { cutterFor, inLivedOrder } from './timeline';
-import { WINDOWS, windowSpan, type WakeTimes, type WindowName } from '@/lib/glucose/windows';
 
 /** The settings that figures depend on. */
 export type Rules = TargetRange & WakeTimes;

@@ -1,11 +1,13 @@
-import { DAY_MS } from '@/lib/format/dates';
+import { HOUR_MS } from '@/lib/glucose/calendar';
 import { byFeed, type JudgedReading, type Verdict } from './choose';
 import { SERIOUS_LOW_MGDL, SLOTS_IN_A_LOW } from './lows';
 import { buildSlots, MAX_AGREEING_MGDL } from './slots';
 
 export const NOTICE_KINDS = ['disagree', 'stuck', 'wrongUnit'] as const;
 
-/** Something amiss in the last 24 hours' feeds, and the sources concerned. */
+export const NOTICE_HOURS = 24;
+
+/** Something amiss in those last hours' feeds, and the sources concerned. */
 export interface FeedNotice {
   kind: (typeof NOTICE_KINDS)[number];
   sources: string[];
@@ -50,7 +52,7 @@ function disagreeing(
 }
 
 export function noticesIn(judged: readonly JudgedReading[], rules: FeedRules, now: number): FeedNotice[] {
-  const lastDay = judged.filter(({ epochMs }) => epochMs > now - DAY_MS);
+  const lastDay = judged.filter(({ epochMs }) => epochMs > now - NOTICE_HOURS * HOUR_MS);
   const leftOut = (verdict: Verdict, least: number): JudgedReading[] => {
     const found = lastDay.filter((reading) => reading.verdict === verdict);
     return found.length >= least ? found : [];

@@ -9,8 +9,8 @@ import {
   type WallTime,
 } from '@/lib/glucose/calendar';
 import { MIN_SLOTS_IN_AN_HOUR, type History } from '@/lib/glucose/readings/history';
-import { greatest } from '@/lib/glucose/statistics';
 import { levelOf, type Level, type Tally, type TargetRange } from '@/lib/glucose/readings/tally';
+import { greatest } from '@/lib/glucose/statistics';
 
 export const HEATMAP_SPANS = [7, 14, 30] as const;
 export type HeatmapSpan = (typeof HEATMAP_SPANS)[number];

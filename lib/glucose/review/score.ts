@@ -11,8 +11,8 @@ import {
   SLOTS_PER_DAY,
   type Slot,
 } from '@/lib/glucose/readings/slots';
-import { mean, sum } from '@/lib/glucose/statistics';
 import { tallyOf, type Tally } from '@/lib/glucose/readings/tally';
+import { mean, sum } from '@/lib/glucose/statistics';
 
 export interface Measures {
   tir: number;

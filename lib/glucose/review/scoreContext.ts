@@ -11,13 +11,13 @@ import {
 } from '@/lib/glucose/calendar';
 import type { History } from '@/lib/glucose/readings/history';
 import { excursions, type Low } from '@/lib/glucose/readings/lows';
+import { coversSpan, SLOT_MINUTES } from '@/lib/glucose/readings/slots';
+import { SPIKE_MGDL, tallyOf, type Tally } from '@/lib/glucose/readings/tally';
+import { greatest, median } from '@/lib/glucose/statistics';
+import { wakeTimeOn, WINDOWS, windowSpan, type WindowName } from '@/lib/glucose/windows';
 import { bandsOf, type Bands } from './periods';
 import { dayScoreOf, exactPoints, FULL_POINTS, measuresOf, scoreOf, shownPoints } from './score';
 import type { DayScore, Measures } from './score';
-import { coversSpan, SLOT_MINUTES } from '@/lib/glucose/readings/slots';
-import { greatest, median } from '@/lib/glucose/statistics';
-import { SPIKE_MGDL, tallyOf, type Tally } from '@/lib/glucose/readings/tally';
-import { wakeTimeOn, WINDOWS, windowSpan, type WindowName } from '@/lib/glucose/windows';
 
 export type Cause = 'highs' | 'lows' | 'swings';
 
