@@ -24,6 +24,10 @@ describe('target range', () => {
     expect(parse(low, high)).toEqual({ errors }),
   );
 
+  it('notices mg/dL typed as mmol/L', () => {
+    expect(parse('70', '10', 'mmol').errors.low).toMatch(/^That looks like mg\/dL/);
+  });
+
   it('never changes by being shown in mmol/L and saved', () => {
     for (let lowMgdl = 54; lowMgdl < 300; lowMgdl++) {
       const range = { lowMgdl, highMgdl: lowMgdl + 1 };

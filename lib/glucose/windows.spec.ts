@@ -37,3 +37,10 @@ it('puts every minute in exactly one window', () => {
     }),
   );
 });
+
+it('starts the next window on the minute', () => {
+  expect([59, 60].map((minute) => windowAt(wall(TODAY, 10, minute), DEFAULT_SETTINGS).window)).toEqual([
+    'morning',
+    'lunch',
+  ]);
+});

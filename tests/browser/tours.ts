@@ -12,8 +12,25 @@ import {
   tapHeatmapCell,
 } from './user';
 
+type Inspect = (screen: string) => Promise<void>;
+
 /** Walks through the app, and stops for `inspect` at each screen. */
-type Tour = (page: Page, inspect: (screen: string) => Promise<void>) => Promise<void>;
+type Tour = (page: Page, inspect: Inspect) => Promise<void>;
+
+const DETAILS = {
+  figures: 'All figures',
+  lows: 'Lows',
+  record: 'Track record',
+  'day/2026-06-09': 'Tue 9 Jun',
+};
+
+async function visitDetails(page: Page, inspect: Inspect, state: string): Promise<void> {
+  for (const [path, title] of Object.entries(DETAILS)) {
+    await page.goto(`/${path}`);
+    await heading(page, title).waitFor();
+    await inspect(`${title} ${state}`);
+  }
+}
 
 export const TOURS: Record<string, Tour> = {
   async 'the tabs and their details'(page, inspect) {
@@ -102,18 +119,21 @@ export const TOURS: Record<string, Tour> = {
     await inspect('Today while learning');
     await openTab(page, 'Insights');
     await inspect('Insights while learning');
-    for (const [path, title] of Object.entries({
-      figures: 'All figures',
-      lows: 'Lows',
-      record: 'Track record',
-    })) {
-      await page.goto(`/${path}`);
-      await heading(page, title).waitFor();
-      await inspect(`${title} with little data`);
-    }
+    await visitDetails(page, inspect, 'with little data');
     await page.goto('/?days=4&store=revoked');
     await shownText(page, 'Health access is off').waitFor();
     await inspect('Today with access revoked');
+    await visitDetails(page, inspect, 'with access revoked');
+  },
+
+  async 'an empty health store'(page, inspect) {
+    await openPreview(page, '?store=empty');
+    await completeSetup(page);
+    for (const tab of ['Today', 'Heatmap', 'Score']) {
+      await openTab(page, tab);
+      await inspect(`${tab} with no data`);
+    }
+    await visitDetails(page, inspect, 'with no data');
   },
 };
 

@@ -45,5 +45,14 @@ it('reads one time: the usual range, the days with a low in that hour, and the a
     days: 7,
     actual: 100,
   });
+  expect(readAt(wall(TODAY, 17, 55)).lowDays).toBe(3);
   expect(readAt(wall(TODAY, 18))).toMatchObject({ lowDays: 0, days: 7, actual: null });
+});
+
+it('counts no low from a later hour', () => {
+  const { readAt } = plotOver(
+    historyOf(7, ({ hour }) => (hour >= 18 && hour < 19 ? 60 : 120)),
+    DINNER,
+  );
+  expect([17, 18].map((hour) => readAt(wall(TODAY, hour)).lowDays)).toEqual([0, 7]);
 });

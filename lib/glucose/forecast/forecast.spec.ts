@@ -35,15 +35,15 @@ describe('matching days', () => {
 
   it('needs 12 shared hours of at least 6 slots to call two days of the week similar', () => {
     // Five slots an hour keep a day usable, but give that hour no mean.
-    const kindWith = (thinHours) =>
+    const kindWith = (thinHours, slots = 5) =>
       matchFor(
         historyOf(7, ({ date, hour, minute }) => {
           const isThin = isWeekend(date) ? hour < thinHours : hour >= 18;
-          return isThin && minute % 60 >= 25 ? null : 120;
+          return isThin && minute % 60 >= slots * 5 ? null : 120;
         }),
         TODAY,
       ).kind;
-    expect([6, 7].map(kindWith)).toEqual(['similarDay', 'weekday']);
+    expect([kindWith(6), kindWith(7), kindWith(7, 6)]).toEqual(['similarDay', 'weekday', 'similarDay']);
   });
 
   it('rests on older days while half or more are over 37 days old', () => {
@@ -53,12 +53,17 @@ describe('matching days', () => {
         TODAY,
       );
     expect([3, 4].map(withNewDays)).toEqual([{ days: 4, of: 8, upTo: TODAY - 38 }, null]);
-    expect(withNewDays(1)).toBeNull();
+    expect([1, 2].map(withNewDays)).toMatchObject([null, { of: 7 }]);
   });
 
   it('reaches past gaps for the last 30 usable days', () => {
     const history = historyOf(60, ({ ago }) => (ago <= 20 ? null : 120));
     expect(history.usableBefore(TODAY)).toEqual(Array.from({ length: 30 }, (_, i) => TODAY - 50 + i));
+  });
+
+  it('keeps days of the same type, however unlike', () => {
+    const history = historyOf(14, ({ date }) => 80 + 30 * weekdayOf(date));
+    expect(matchFor(history, TODAY)).toMatchObject({ kind: 'weekday', days: { length: 10 } });
   });
 
   it('uses all days when none matches', () => {

@@ -43,6 +43,25 @@ describe('outlook', () => {
     expect(figures.spikeChance).toBeGreaterThan(0.95);
   });
 
+  it('starts from the reading on the phone’s own clock', () => {
+    process.env.TZ = 'Europe/Paris';
+    const judged = judge(readingsFrom(NOON - 135 * MINUTE, [300, 300, 300, 300]));
+    const history = historyFrom([
+      ...pointsOf(10, () => 120),
+      ...judged.map(({ epochMs }) => [epochMs, 120, 300]),
+    ]);
+    const inParis = currentOutlook(history, latelyIn(judged, 70), NOON - 120 * MINUTE);
+    process.env.TZ = 'UTC';
+    expect(inParis).toEqual(outlookAfter([300]));
+  });
+
+  it('covers the slots that have no reading yet', () => {
+    // A 300 fades into range 85 minutes on, which leaves 7 slots of lunch.
+    expect(
+      [0, 5, 10].map((minutesLater) => outlookAfter([300], { minutesLater }).figures.tirEstimate),
+    ).toEqual([23, 23, 22].map((slots) => expect.closeTo(7 / slots, 9)));
+  });
+
   it('runs higher when rising than when falling', () => {
     expect(outlookAfter([130, 140, 150, 160]).figures.p75).toBeGreaterThan(
       outlookAfter([190, 180, 170, 160]).figures.p75,

@@ -129,3 +129,14 @@ it('never disagrees with the tiles, in two or three sentences that give no advic
   }
   fc.assert(fc.property(facts, check), { numRuns: 1000 });
 });
+
+it('calls best the window with most time in range, and names lows by their share of days', () => {
+  expect(reportFor({ dinner: { tirEstimate: 0.5 }, lunch: { tirEstimate: 0.9 } })).toContain(
+    'Lunch looks best',
+  );
+  const forecasts = [
+    forecast('morning', { lowDays: 5 }),
+    { ...forecast('lunch', { lowDays: 3 }), basisDays: 8 },
+  ];
+  expect(reportFor({}, { forecasts })).toContain('Lows came at lunch on 3 of 8 days');
+});

@@ -82,3 +82,11 @@ it.each([
     null,
   ]);
 });
+
+it('gives a daytime cluster one whole hour, and a window without lows no pattern', () => {
+  const [morning, lunch] = statusesOf(historyOf(7, ({ hour }) => (hour >= 12.5 && hour < 13 ? 60 : 120)));
+  expect([morning.forecast.lowPattern, lunch.forecast.lowPattern.cluster]).toEqual([
+    null,
+    { start: 720, end: 780 },
+  ]);
+});

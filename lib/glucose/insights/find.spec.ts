@@ -8,13 +8,15 @@ import { NO_ANSWERS } from './questions';
 const WAKE = { wakeWeekday: '06:00', wakeWeekend: '06:00', untilHour: 6 };
 
 /** `highSlots` gives each morning's slots out of range, or null for a day without readings. */
-function morningPatterns(type, days, highSlots, { answers = [], base = () => 170 } = {}) {
+function morningPatterns(type, days, highSlots, { answers = [], pinned, base = () => 170 } = {}) {
   const valueAt = (slot) => {
     const count = highSlots(slot);
     if (count === null) return null;
     return slot.minute >= 360 && slot.minute < 360 + count * 5 ? 190 : base(slot);
   };
-  return findPatterns(historyOf(days, valueAt, WAKE), answers, TODAY).filter((found) => found.type === type);
+  return findPatterns(historyOf(days, valueAt, WAKE), answers, TODAY, pinned).filter(
+    (found) => found.type === type,
+  );
 }
 
 describe('weekday and weekend', () => {
@@ -72,7 +74,13 @@ describe('new shift', () => {
   const find = (days, slots) => morningPatterns('newShift', days, ({ ago }) => (ago <= 7 ? slots : 0));
 
   it('shows at 15 points against 4 earlier days', () => {
-    expect(find(11, 9)).toMatchObject([{ evidence: [{ days: { length: 7 } }, { days: { length: 4 } }] }]);
+    expect(find(11, 9)).toMatchObject([
+      {
+        title: 'Mornings are in range less often lately',
+        detail: expect.stringContaining('85% on 7 recent days, and 100% on 4 earlier days'),
+        evidence: [{ days: { length: 7 } }, { days: { length: 4 } }],
+      },
+    ]);
   });
 
   it('ends once its days are no longer all within the last 14 dates', () => {
@@ -99,6 +107,19 @@ describe('long-standing trend', () => {
     ]);
   });
 
+  it('looks at the last 28 days alone, and at each block by itself', () => {
+    const [{ title, evidence }] = morningPatterns('longTrend', 30, ({ ago }) => (ago > 28 ? 0 : 9));
+    expect(title).toBe('Mornings have trailed the rest of the day for four weeks');
+    expect(evidence.map(({ label, days }) => [label, days[0], days.length])).toEqual([
+      ['Mornings', TODAY - 28, 28],
+      ['Rest of the day', TODAY - 28, 28],
+    ]);
+    for (const good of [1, 7])
+      expect(morningPatterns('longTrend', 28, ({ ago }) => (ago === good ? 0 : ago > 7 ? 30 : 9))).toEqual(
+        [],
+      );
+  });
+
   it('does not when one block falls short, or with 27 days', () => {
     expect(morningPatterns('longTrend', 28, ({ ago }) => (ago > 21 ? 8 : 30))).toEqual([]);
     expect(morningPatterns('longTrend', 27, () => 30)).toEqual([]);
@@ -106,8 +127,9 @@ describe('long-standing trend', () => {
 });
 
 describe('day similarity', () => {
-  const find = (days, slots, isAlike) =>
+  const find = (days, slots, isAlike, pinned) =>
     morningPatterns('similarDay', days, ({ date }) => (isAlike(date) ? slots : 0), {
+      pinned,
       base: ({ date }) => (isAlike(date) ? 170 : 100),
     });
   const isWednesday = (date) => weekdayOf(date) === 3;
@@ -118,6 +140,19 @@ describe('day similarity', () => {
     ]);
     expect(find(14, 9, (date) => [0, 3].includes(weekdayOf(date)))[0].title).toMatch(
       /on Wednesdays and Sundays$/,
+    );
+  });
+
+  it.each([
+    [{}, ['34']],
+    [{ subject: '14' }, ['3']],
+    [{ subject: '14', evidence: [{ tir: 1 }, { tir: 0 }] }, ['14', '3']],
+    [{ window: 'lunch' }, ['3']],
+    [{ type: 'event' }, ['3']],
+  ])('beside a pin with %j, finds the days of the week %j', (change, subjects) => {
+    const pin = { type: 'similarDay', window: 'morning', subject: '34', evidence: [{ tir: 0 }, { tir: 1 }] };
+    expect(find(28, 60, isWednesday, [{ ...pin, ...change }]).map(({ subject }) => subject)).toEqual(
+      subjects,
     );
   });
 
@@ -141,6 +176,7 @@ describe('event', () => {
       {
         subject: 'alcohol',
         priority: 15 * 6,
+        detail: expect.stringContaining('85% on 3 days with alcohol, and 100% on 3 days without'),
         title: 'Mornings are in range less often on days with alcohol',
       },
     ]);
@@ -161,4 +197,7 @@ describe('event', () => {
 it('finds nothing before 7 usable days', () => {
   const answers = [1, 2, 3, 4, 5, 6].map((ago) => ({ ...NO_ANSWERS, date: TODAY - ago, exercise: ago > 3 }));
   expect(morningPatterns('event', 6, ({ ago }) => (ago > 3 ? 40 : 0), { answers })).toEqual([]);
+  expect(morningPatterns('event', 7, ({ ago }) => (ago > 3 ? 0 : 40), { answers })).toMatchObject([
+    { title: 'Mornings are in range more often on days with exercise' },
+  ]);
 });

@@ -50,7 +50,7 @@ it('counts what is hidden, even by the dismissal of an insight that has since en
 });
 
 it('forgets a pattern that has been gone for over two weeks', () => {
-  expect(after(15, after(0, [], [finding()]), [])).toEqual([]);
+  expect([14, 15].map((days) => after(days, after(0, [], [finding()]), []).length)).toEqual([1, 0]);
 });
 
 it('hides a dismissed type and window for 14 days', () => {
@@ -78,4 +78,8 @@ it('orders pinned, then untagged, then by priority, then newest', () => {
   const [first, ...rest] = after(1, after(0, [], older), [...older, finding({ subject: 'newer' })]);
   const shown = visibleInsights([...rest, actOn(first, 'pin', TODAY)], TODAY + 1);
   expect(shown.map(({ subject }) => subject)).toEqual(['pinned', 'strong', 'newer', 'older', 'tagged']);
+});
+
+it('keeps the first-seen date of a pattern that never lapsed, however long the app was closed', () => {
+  expect(after(40, after(0, [], [finding()]), [finding()])).toMatchObject([{ firstSeen: TODAY }]);
 });

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { TODAY, wall } from '@/tests/support/fixtures';
-import { areQuestionsDue, NO_ANSWERS, questionDayOn, QUESTIONS } from './questions';
+import { answerableDates, areQuestionsDue, NO_ANSWERS, questionDayOn, QUESTIONS } from './questions';
 
 const askedOn = (date) => questionDayOn([], date).asked.map(({ question }) => question);
 
@@ -22,4 +22,8 @@ it('is due once a day from 18:00, unless all three are answered', () => {
     false,
     true,
   ]);
+});
+
+it('takes answers for today and the two days before', () => {
+  expect(answerableDates(TODAY)).toEqual([TODAY, TODAY - 1, TODAY - 2]);
 });

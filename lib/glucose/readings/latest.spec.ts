@@ -32,3 +32,11 @@ it('takes the newest reading used, and the lowest on a tie', () => {
   expect(latelyIn(judge(readings), 70).newest.valueMgdl).toBe(98);
   expect(latelyIn([], 70)).toEqual({ newest: null, low: null, fromSlot: 0 });
 });
+
+it('takes no error code for a low, but a typed low even with no sensor', () => {
+  expect(latelyIn(judge(readingsFrom(NOW, [90, 9])), 70).low).toBeNull();
+  expect(latelyIn(judge(readingsFrom(NOW, [55], { manual: true })), 70)).toMatchObject({
+    newest: null,
+    low: { valueMgdl: 55 },
+  });
+});

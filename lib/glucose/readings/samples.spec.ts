@@ -34,3 +34,14 @@ it('does not believe an offset of 0', () => {
     { offsetMinutes: -300 },
   ]);
 });
+
+it('notes each source’s name and earliest sample, sound or not, and a lasting key for each one skipped', () => {
+  const { sources, skipped } = screenSamples([
+    sampleAt(NOW),
+    sampleAt(NOW - 5, 0, { id: 'zero', sourceName: 'My CGM' }),
+    sampleAt(NOW + 5),
+    sampleAt(NOW, 120, { id: '', timestamp: '?', source: 'untimed' }),
+  ]);
+  expect([...sources]).toEqual([['cgm', { earliestMs: NOW - 5, name: 'My CGM' }]]);
+  expect(skipped).toEqual(['zero', '? untimed']);
+});

@@ -16,6 +16,27 @@ describe('slots', () => {
     expect([88, 89].map((other) => valuesOf([point(0, other), point(1, 58)])[0])).toEqual([73, 58]);
   });
 
+  it('joins only the readings of its own five minutes', () => {
+    expect(valuesOf([point(0, 60), point(5, 100), point(6, 110)])).toEqual([60, 105]);
+  });
+
+  it.each([
+    [{}, []],
+    [{ value: 58 }, [5]],
+    [{ measured: false }, [5]],
+    [{ time: wall(TODAY, 1) }, [5]],
+  ])('after %o, changes its date from minute %j', (change, minutes) => {
+    const slots = slotsFrom([0, 5, 10].map((minute) => point(minute, 100)));
+    const { index } = slots[1];
+    const changed = spliceSlots(groupByDate(slots), [{ ...slots[1], ...change }], {
+      first: index,
+      last: index,
+    });
+    expect(changed).toMatchObject(
+      minutes.map((minute) => ({ from: wall(TODAY, 0, minute), slots: { length: 3 } })),
+    );
+  });
+
   it('carries a value over three empty slots, but not four, nor past the newest reading', () => {
     expect(valuesOf([point(0, 100), point(20, 150)])).toEqual([100, 100, 100, 100, 150]);
     expect(valuesOf([point(0, 100), point(25, 150)])).toEqual([100, 150]);

@@ -51,6 +51,11 @@ describe('cells', () => {
     expect(weekOf(() => 120, { untilHour: 12 }).rows[6].cells.findIndex(({ blank }) => blank)).toBe(12);
   });
 
+  it('marks each hour that a low touches, grey ones too', () => {
+    const { cells } = weekOf(({ minute }) => (minute >= 50 && minute < 65 ? 60 : null)).rows[0];
+    expect(cells.slice(0, 3)).toMatchObject([true, true, false].map((hasLow) => ({ hasLow, level: null })));
+  });
+
   it('marks a low in a green hour', () => {
     expect(firstCell(({ minute }) => (minute < 15 ? 60 : 140))).toMatchObject({
       level: 'inRange',
@@ -73,6 +78,11 @@ describe('blocks', () => {
       hour < 4 ? (ago === 1 ? 300 : null) : hour >= 12 && hour < 13 ? 200 : 120,
     );
     expect(hardest).toMatchObject({ hour: 11, tir: 0.5, cause: 'highs' });
+  });
+
+  it('pool the shown days alone, and name both causes when they are equal', () => {
+    const history = historyOf(8, ({ ago, hour }) => (ago > 6 ? 300 : hour < 1 ? 60 : hour < 2 ? 200 : 120));
+    expect(heatBlocksOf(history, TODAY, 7).hardest).toEqual({ hour: 0, slots: 144, tir: 0, cause: 'both' });
   });
 
   it('need 24 slots', () => {

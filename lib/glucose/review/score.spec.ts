@@ -1,7 +1,15 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { historyOf, isWeekend, TODAY, wall } from '@/tests/support/fixtures';
-import { dayScoreOf, exactPoints, SCORE_PARTS, scoreOf, scoreTrendOf, shownPoints } from './score';
+import {
+  dayScoreOf,
+  exactPoints,
+  pastDaysOf,
+  SCORE_PARTS,
+  scoreOf,
+  scoreTrendOf,
+  shownPoints,
+} from './score';
 import { scoreContextOf } from './scoreContext';
 
 const yesterday = (valueAt) => dayScoreOf(historyOf(1, valueAt), TODAY - 1, TODAY);
@@ -49,6 +57,14 @@ describe('score', () => {
     expect(startingAt(0).final).toBe(false);
   });
 
+  it('lists every past day, newest first, also one without readings', () => {
+    const day = yesterday(({ hour }) => (hour < 18 ? 120 : null));
+    expect(pastDaysOf([day], { first: TODAY - 2, last: TODAY - 1 }, [TODAY - 1])).toMatchObject([
+      { date: TODAY - 1, figures: { coverage: 0.75 }, leftOut: true },
+      { date: TODAY - 2, figures: null, leftOut: false },
+    ]);
+  });
+
   it('leaves missing days as gaps in the trend', () => {
     const { days, average } = scoreTrendOf(
       [
@@ -59,7 +75,7 @@ describe('score', () => {
       TODAY,
     );
     expect(days.map(({ score }) => score)).toEqual([70, ...Array(28).fill(null), 81]);
-    expect(average).toBe(76);
+    expect([average, scoreTrendOf([], TODAY).average]).toEqual([76, null]);
   });
 });
 
@@ -78,6 +94,11 @@ describe('context', () => {
       part: 'beforeWaking',
     });
     expect(costOf(({ hour }) => (hour >= 21 ? 180 : 70))).toEqual({ cause: 'swings', part: 'lateEvening' });
+    expect(costOf(({ hour }) => (hour >= 15 && hour < 16 ? 60 : 120)).part).toBe('afternoon');
+    expect(costOf(({ hour }) => (hour >= 11 && hour < 14 ? 180 : hour < 7 ? 80 : 70))).toEqual({
+      cause: 'swings',
+      part: 'lunch',
+    });
     expect(costOf(() => 120)).toBeNull();
   });
 
@@ -103,6 +124,17 @@ describe('context', () => {
 
   it('has nothing to say of a day without readings', () => {
     expect(contextOf(() => null)).toMatchObject({ final: true, coverage: 0, bands: null, explanation: null });
+  });
+
+  it('has a usual score from 3 earlier days of its type', () => {
+    const [two, three] = [4, 5].map((days) =>
+      scoreContextOf(
+        historyOf(days, () => 120, { untilHour: 12 }),
+        TODAY,
+        TODAY,
+      ),
+    );
+    expect([two.final, two.explanation.usual, three.explanation.usual.days]).toEqual([false, null, 3]);
   });
 
   it('compares today so far with the same hours of days of its type', () => {
