@@ -50,6 +50,20 @@ describe('the morning report', () => {
   });
 });
 
+it('keeps a forecast as made in advance through a recomputation, unless that changes it', async () => {
+  const app = await importedAt(weekendLunches(14), at(TODAY, 6));
+  await app.syncAt(at(TODAY, 12));
+  const madeAfterwards = async (change) => {
+    await app.storage.settings.change(change);
+    await app.sync.recompute();
+    return (await app.snapshot()).forecasts.flatMap(({ date, window, afterwards }) =>
+      date === TODAY && afterwards ? window : [],
+    );
+  };
+  expect(await madeAfterwards({ preferredSource: 'cgm' })).toEqual([]);
+  expect(await madeAfterwards({ highMgdl: 110 })).toEqual(['lunch', 'morning']);
+});
+
 describe('insights', () => {
   /** An app whose next look at the store, from 10:00 plus a minute, brings the day that makes an insight. */
   async function aboutToFind(firstSync = at(TODAY, 10), samples = weekendLunches(11)) {
