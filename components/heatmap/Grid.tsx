@@ -75,8 +75,8 @@ export function Grid({ rows, days, range, picked, pickedRef, markedHour, onPick 
   const look = useLook();
   const formats = useFormats();
   const { labelWidth, column, row } = geometryFor(look);
-  // Rows that a longer span adds lie out of sight, so they follow the rest.
-  const drawn = rows.slice(-Math.min(days, useDeferredValue(days))).reverse();
+  // Hundreds of cells are slow to draw, so new rows follow the rest of the screen.
+  const drawn = [...rows].reverse().slice(0, Math.min(days, useDeferredValue(days, 0)));
   const leftOf = (hour: number): number => GRID_PADDING + labelWidth + hour * column;
   const outline = (
     hour: number,
@@ -111,7 +111,7 @@ export function Grid({ rows, days, range, picked, pickedRef, markedHour, onPick 
           </Note>
         ))}
       </View>
-      <View>
+      <View style={{ height: days * row }}>
         {drawn.map((heatRow) => (
           <GridRow key={heatRow.date} row={heatRow} onPick={onPick} />
         ))}

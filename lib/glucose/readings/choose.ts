@@ -12,7 +12,7 @@ export interface JudgedReading extends Reading, SlotReading {
 }
 
 /** Up to here, a value is mmol/L or an error code, unless the sensor was falling towards it. */
-export const MAX_DOUBTFUL_MGDL = 35;
+const MAX_DOUBTFUL_MGDL = 35;
 const REAL_FALL = { fromUnderMgdl: 100, withinMs: 6 * HOUR_MS };
 export const MIN_REAL_MGDL = 15;
 
