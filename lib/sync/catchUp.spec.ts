@@ -2,7 +2,7 @@ import { afterEach, expect, it, vi } from 'vitest';
 import { visibleInsights } from '@/lib/glucose/insights/lifecycle';
 import { HealthError } from '@/lib/health/types';
 import { at, DAY, feed, HOUR, MINUTE, TODAY, weekendLunches } from '@/tests/support/fixtures';
-import { importedAt } from '@/tests/support/stored';
+import { importedAt, inspectableApp } from '@/tests/support/stored';
 import { READ_TIMEOUT_MS } from './ask';
 
 const NOW = at(TODAY, 12);
@@ -58,6 +58,16 @@ it.each([
     expect([await app.failureAt(NOW + MINUTE), await app.countReadings()]).toEqual([null, samples.length]);
   },
 );
+
+it('tries the newest week after one that hangs, and gives up when that hangs too', async () => {
+  vi.useFakeTimers();
+  const app = await inspectableApp([]);
+  const daysBack = [];
+  app.interceptReads((_, from) => (daysBack.push((NOW - from) / DAY), new Promise(() => {})));
+  const syncing = app.failureAt(NOW);
+  await vi.advanceTimersByTimeAsync(5 * READ_TIMEOUT_MS);
+  expect([await syncing, daysBack]).toEqual(['timedOut', [30, 2]]);
+});
 
 it('keeps its progress through empty weeks, and stops at a rate limit', async () => {
   const app = await importedAt(

@@ -35,10 +35,11 @@ describe('a sample that the store', () => {
     ['its id', ({ id }) => id],
     ['a new id', ({ id }) => `new-${id}`],
   ])('rewrites under %s takes the new value', async (_, idOf) => {
-    const { app } = await afterChange([
+    const { app, result } = await afterChange([
       ...leaving(100),
       ...rewrites((old) => ({ id: idOf(old), valueMgdl: 69 })),
     ]);
+    expect(result.corrected).toBe(36);
     expect([(await app.scoreOn(TODAY - 1)).tbr, await app.countReadings()]).toEqual([3 / 24, 32 * 12]);
   });
 

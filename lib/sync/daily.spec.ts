@@ -30,6 +30,18 @@ describe('the morning report', () => {
     expect(await reportOf(app)).toEqual(report);
   });
 
+  it('is not made before there is a reading', async () => {
+    expect(await reportOf(await importedAt([], at(TODAY, 8)))).toBeNull();
+  });
+
+  it.each([
+    [1, 0],
+    [14, 14],
+  ])('made from %d days of readings names the %d that the forecast rests on', async (days, named) => {
+    const { similarDays } = await reportOf(await importedAt(weekendLunches(days), at(TODAY, 8)));
+    expect(similarDays).toHaveLength(named);
+  });
+
   it('needs no health store, and is mended when late readings come', async () => {
     const app = await importedAt(weekendLunches(14), at(TODAY - 1, 12));
     app.setTime(at(TODAY, 8));
