@@ -52,6 +52,13 @@ describe('the morning report', () => {
     expect((await reportOf(app)).body).toContain('Yesterday scored 100');
   });
 
+  it('does not give today’s score as yesterday’s after a day without readings', async () => {
+    const samples = samplesOf(14, ({ ago }) => (ago === 1 ? null : 120), 8);
+    const app = await importedAt(samples, at(TODAY, 8));
+    expect(await app.scoreOn(TODAY)).toMatchObject({ score: 100 });
+    expect((await reportOf(app)).body).not.toContain('scored');
+  });
+
   it('follows a new range today, while past reports keep their wording', async () => {
     const app = await importedAt(weekendLunches(14), at(TODAY - 1, 8));
     await app.syncAt(at(TODAY, 8));
@@ -104,6 +111,28 @@ describe('insights', () => {
     await app.storage.settings.change({ notifyInsights: true });
     await resyncAt(at(TODAY, 12));
     expect([await weekpartsIn(app), app.scheduler.scheduled]).toMatchObject([[{ couldBeChance: true }], []]);
+  });
+
+  it('notify beside one that is already known, and only once', async () => {
+    const isDinner = (hour) => hour >= 17 && hour < 21;
+    const samples = samplesOf(14, ({ date, hour }) =>
+      isWeekend(date) && (isDinner(hour) || (hour >= 11 && hour < 14)) ? 220 : 120,
+    ).map((sample) =>
+      isDinner(new Date(sample.timestamp).getHours()) ? { ...sample, arrivesAt: at(TODAY, 11) } : sample,
+    );
+    const app = await importedAt(samples, at(TODAY, 10));
+    await app.storage.settings.change({ notifyInsights: true });
+    const after = async (hour) => {
+      await app.scheduler.cancelAll();
+      app.setTime(at(TODAY, hour));
+      await app.sync.refresh({ deep: true });
+      return [(await weekpartsIn(app)).length, app.scheduler.scheduled.length];
+    };
+    expect([await after(10), await after(12), await after(14)]).toEqual([
+      [1, 0],
+      [2, 1],
+      [2, 0],
+    ]);
   });
 
   it('of day similarity keep a pin on the next day, without a near twin', async () => {
@@ -161,6 +190,8 @@ describe('insights', () => {
       const { app, resyncAt } = await aboutToFind(at(TODAY, hour));
       await app.storage.settings.change({ notifyInsights });
       app.scheduler.allowed = allowed;
+      await resyncAt(at(TODAY, hour + 1));
+      expect(app.scheduler.scheduled).toEqual([]);
       await resyncAt(at(TODAY, hour + 2));
       expect(app.scheduler.scheduled.map(({ time }) => time.onceAt)).toEqual(times);
       await app.scheduler.cancelAll();
