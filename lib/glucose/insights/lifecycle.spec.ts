@@ -60,6 +60,25 @@ it('hides a dismissed type and window for 14 days', () => {
   expect([0, 13, 14].map(shownAfter)).toEqual([1, 1, 3]);
 });
 
+it('hides a pinned insight too once it is dismissed', () => {
+  const pinned = actOn(after(0, [], [finding()])[0], 'pin', TODAY);
+  const all = after(1, [actOn(pinned, 'dismiss', TODAY)], [finding()]);
+  expect([all[0].state, visibleInsights(all, TODAY + 1)]).toEqual(['dismissed', []]);
+});
+
+it('brings back the date of a dismissal made by a clock over two weeks ahead', () => {
+  const dismissedIn = (days) => [actOn(after(0, [], [finding()])[0], 'dismiss', TODAY + days)];
+  expect([14, 15].map((days) => after(0, dismissedIn(days), [finding()])[0].dismissedOn)).toEqual([
+    TODAY + 14,
+    TODAY,
+  ]);
+});
+
+it('remembers a dismissal through a date far ahead', () => {
+  const lapsed = after(400, [actOn(after(0, [], [finding()])[0], 'dismiss', TODAY)], []);
+  expect(after(1, lapsed, [finding()])).toMatchObject([{ state: 'dismissed' }]);
+});
+
 it('restores the pin when a dismissal is undone', () => {
   const undone = ['pin', 'dismiss', 'restore'].reduce(
     (insight, action) => actOn(insight, action, TODAY),

@@ -80,6 +80,11 @@ describe('blocks', () => {
     expect(hardest).toMatchObject({ hour: 11, tir: 0.5, cause: 'highs' });
   });
 
+  it('let a block with exactly half the slots of the fullest compete', () => {
+    const { hardest } = weekOf(({ ago, hour }) => (hour < 2 ? (ago <= 3 ? 300 : null) : 120));
+    expect(hardest).toMatchObject({ hour: 0, slots: 72, tir: 0 });
+  });
+
   it('pool the shown days alone, and name both causes when they are equal', () => {
     const history = historyOf(8, ({ ago, hour }) => (ago > 6 ? 300 : hour < 1 ? 60 : hour < 2 ? 200 : 120));
     expect(heatBlocksOf(history, TODAY, 7).hardest).toEqual({ hour: 0, slots: 144, tir: 0, cause: 'both' });

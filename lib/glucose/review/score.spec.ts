@@ -102,6 +102,19 @@ describe('context', () => {
     expect(costOf(() => 120)).toBeNull();
   });
 
+  it('puts swings where glucose lay furthest from the day’s mean, above it or below', () => {
+    const costOf = (usual, atDinner) =>
+      scoreContextOf(
+        historyOf(1, ({ hour }) => (hour >= 17 && hour < 21 ? atDinner : usual), {
+          lowMgdl: 50,
+          highMgdl: 400,
+        }),
+        TODAY - 1,
+        TODAY,
+      ).explanation.biggestCost;
+    expect([costOf(100, 400), costOf(400, 50)]).toEqual(Array(2).fill({ cause: 'swings', part: 'dinner' }));
+  });
+
   it('tells of a low on a day that scores well, and on one with no score', () => {
     expect(contextOf(({ minute }) => (minute < 15 ? 60 : 120))).toMatchObject({
       lows: [{ minutes: 15 }],
@@ -135,6 +148,14 @@ describe('context', () => {
       ),
     );
     expect([two.final, two.explanation.usual, three.explanation.usual.days]).toEqual([false, null, 3]);
+  });
+
+  it('compares today so far with the other days up to the very same slot', () => {
+    const history = historyOf(5, ({ minute }) => (minute === 55 || minute === 60 ? 190 : 170), {
+      untilHour: 1,
+    });
+    const { score, usual } = scoreContextOf(history, TODAY, TODAY).explanation;
+    expect([score, usual.score]).toEqual([95, 95]);
   });
 
   it('compares today so far with the same hours of days of its type', () => {
