@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { around, DAY, HOUR, judge, MINUTE, readingsFrom, TODAY } from '@/tests/support/fixtures';
-import { usedOf } from './choose';
+import { REACH_MS, usedOf } from './choose';
 import { countVerdicts } from './verdicts';
 
 const MIDNIGHT = TODAY * DAY;
@@ -85,6 +85,12 @@ describe('meters and typed values', () => {
     },
   );
 
+  it('are judged by the sensor’s readings around their own day, not by later ones', () => {
+    const sensor = [...from(0, around(120, 13)), ...from(96, [120])];
+    const sticks = [...stick, ...from(108, [300], { source: 'meter' })];
+    expect(kindsOf([...sensor, ...sticks], 'meter')).toEqual(['occasional', 'used']);
+  });
+
   it('never count when typed and sparse, even from the sensor’s own app', () => {
     expect(kindsOf(from(12, [300], { manual: true }))).toEqual(['occasional']);
     expect(kindsOf([...from(0, around(120, 20)), ...from(12, [300], { manual: true })])).toEqual([
@@ -113,6 +119,7 @@ describe('one feed at a time', () => {
   it('ranks not manual first, then the preferred source, then by code units', () => {
     expect(winner([{ source: 'a' }, { source: 'B' }, { source: 'c' }])).toEqual(['B']);
     expect(winner([{ source: 'a' }, { source: 'b' }], 'b')).toEqual(['b']);
+    expect(winner([{ source: 'b' }, { source: 'a' }], 'b')).toEqual(['b']);
     expect(winner([{ source: 'a', manual: true }, { source: 'b' }], 'a')).toEqual(['b']);
   });
 
@@ -122,4 +129,20 @@ describe('one feed at a time', () => {
       MIDNIGHT + 23 * 5 * MINUTE,
     );
   });
+});
+
+it('changes no unit check or run further from a reading than its stated reach', () => {
+  const furthestChangeBy = (reading, others) => {
+    const verdicts = verdictsOf(others);
+    const changed = judge([...others, reading])
+      .filter(({ epochMs }) => epochMs !== reading.epochMs)
+      .filter(({ verdict }, i) => verdict !== verdicts[i]);
+    return Math.max(...changed.map(({ epochMs }) => Math.abs(epochMs - reading.epochMs)));
+  };
+  const [before, fall] = from(0, [60, 30], { every: 360 });
+  const run = from(0, Array(14).fill(110), { every: 19 });
+  const [ahead, back] = [furthestChangeBy(before, [fall]), furthestChangeBy(run.pop(), run)];
+  expect([ahead, back]).toEqual([6 * HOUR, 247 * MINUTE]);
+  expect(REACH_MS.ahead).toBeGreaterThanOrEqual(ahead);
+  expect(REACH_MS.back).toBeGreaterThanOrEqual(back);
 });

@@ -1,7 +1,9 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { historyFrom, historyOf, MINUTE, slotsFrom, TODAY, wall } from '@/tests/support/fixtures';
+import { historyFrom, historyOf, MINUTE, pointsOf, slotsFrom, TODAY, wall } from '@/tests/support/fixtures';
+import { History } from './history';
 import { findLows } from './lows';
+import { groupByDate } from './slots';
 
 it('cuts any span, and finds its lows, in the order lived, however the clock jumps', () => {
   const stays = fc.array(fc.constantFrom(-420, 0, 60, 780), { minLength: 8, maxLength: 8 });
@@ -26,4 +28,10 @@ it('rests on neither a thin day nor one that is left out', () => {
     leftOut: [TODAY - 3],
   });
   expect(history.usableBefore(TODAY)).toEqual([TODAY - 2]);
+});
+
+it('takes its dates in any order', () => {
+  const days = [...groupByDate(slotsFrom(pointsOf(3, () => 120)))];
+  const history = new History(new Map(days.reverse()), { lowMgdl: 70 });
+  expect(history.usableBefore(TODAY)).toEqual([TODAY - 3, TODAY - 2, TODAY - 1]);
 });

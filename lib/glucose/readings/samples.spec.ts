@@ -28,6 +28,11 @@ it('takes the sample’s offset, else the phone’s at that instant', () => {
   ]);
 });
 
+it('does not believe an offset of over 18 hours', () => {
+  const samples = [1080, 1081, -1081].map((offsetMinutes, i) => sampleAt(NOW + i, 120, { offsetMinutes }));
+  expect(screenSamples(samples).readings.map(({ offsetMinutes }) => offsetMinutes)).toEqual([1080, 60, 60]);
+});
+
 it('does not believe an offset of 0', () => {
   process.env.TZ = 'America/Chicago';
   expect(screenSamples([sampleAt(NOW, 120, { offsetMinutes: 0 })]).readings).toMatchObject([

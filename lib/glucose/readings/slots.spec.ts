@@ -37,6 +37,14 @@ describe('slots', () => {
     );
   });
 
+  it('sees a change when the last slot of a day goes', () => {
+    const slots = slotsFrom([point(0, 100), point(5, 100)]);
+    const { index, time } = slots[1];
+    expect(spliceSlots(groupByDate(slots), [], { first: index, last: index })).toEqual([
+      { date: TODAY, slots: [slots[0]], from: time },
+    ]);
+  });
+
   it('carries a value over three empty slots, but not four, nor past the newest reading', () => {
     expect(valuesOf([point(0, 100), point(20, 150)])).toEqual([100, 100, 100, 100, 150]);
     expect(valuesOf([point(0, 100), point(25, 150)])).toEqual([100, 150]);
