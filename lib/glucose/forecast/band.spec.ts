@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { historyOf, TODAY, wall } from '@/tests/support/fixtures';
+import { historyOf, isWeekend, TODAY, wall } from '@/tests/support/fixtures';
 import { plotOver } from './band';
 
 const DINNER = { start: wall(TODAY, 17), end: wall(TODAY, 21) };
@@ -55,4 +55,10 @@ it('counts no low from a later hour', () => {
     DINNER,
   );
   expect([17, 18].map((hour) => readAt(wall(TODAY, hour)).lowDays)).toEqual([0, 7]);
+});
+
+it('ends each night at this date’s wake time, though a matching day’s ran longer', () => {
+  const lieIns = historyOf(8, ({ date, hour }) => (isWeekend(date) && hour >= 7 && hour < 8.5 ? 300 : 120));
+  const [run] = plotOver(lieIns, { start: wall(TODAY, 5), end: wall(TODAY, 9) }).band;
+  expect(new Set(run.map(({ p90 }) => p90))).toEqual(new Set([120]));
 });

@@ -102,6 +102,12 @@ describe('outlook', () => {
     expect([withheld, Boolean(figures)]).toEqual([reason, !reason]);
   });
 
+  it('takes no jump from slots after the newest reading, as when the clock was set back', () => {
+    const judged = judge(readingsFrom(NOON - 15 * MINUTE, [120, 120, 120, 120]));
+    const history = historyFrom(pointsOf(10, ({ ago, hour }) => (ago === 0 && hour > 12 ? 300 : 120), 13));
+    expect(currentOutlook(history, latelyIn(judged, 70), NOON)).toEqual(outlookAfter([120]));
+  });
+
   it('cites the reading that was low', () => {
     expect(outlookAfter([120], other(10, 58, { manual: true })).reading).toEqual({
       time: wall(TODAY, 11, 50),

@@ -2,8 +2,9 @@ import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { fillGlucosePlaceholders } from '@/lib/format/glucose';
 import { WINDOWS } from '@/lib/glucose/windows';
+import { TODAY, wall } from '@/tests/support/fixtures';
 import { hasLowsMarker, SPIKE_RISKS, spikeRiskOf } from './forecast';
-import { writeReport } from './report';
+import { isReportDue, writeReport } from './report';
 
 const forecast = (window, { spikeDays = 0, lowDays = 0, tirEstimate = 0.8 } = {}) => ({
   window,
@@ -139,4 +140,9 @@ it('calls best the window with most time in range, and names lows by their share
     { ...forecast('lunch', { lowDays: 3 }), basisDays: 8 },
   ];
   expect(reportFor({}, { forecasts })).toContain('Lows came at lunch on 3 of 8 days');
+});
+
+it('is due from the report time until midnight', () => {
+  const times = [wall(TODAY, 7, 14), wall(TODAY, 7, 15), wall(TODAY, 23, 59), wall(TODAY + 1, 0)];
+  expect(times.map((time) => isReportDue(time, '07:15'))).toEqual([false, true, true, false]);
 });

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { momentAt } from '@/lib/glucose/readings/latest';
 import { at, historyOf, TODAY, wall } from '@/tests/support/fixtures';
-import { forecastFor } from './forecast';
+import { forecastFor, forecastsOn } from './forecast';
 import { latestLowDate } from './lowPattern';
 import { windowStatusesOn } from './windowStatus';
 
@@ -89,4 +89,25 @@ it('gives a daytime cluster one whole hour, and a window without lows no pattern
     null,
     { start: 720, end: 780 },
   ]);
+});
+
+it('dates the latest low from days that the forecast does not use, too', () => {
+  const lowOn = (day, rules) =>
+    latestLowDate(
+      historyOf(10, ({ ago, hour }) => ([day, 9].includes(ago) && hour >= 12 && hour < 13 ? 60 : 120), rules),
+      { date: TODAY, window: 'lunch' },
+    );
+  expect([lowOn(0, { untilHour: 14 }), lowOn(2, { leftOut: [TODAY - 2] })]).toEqual([TODAY, TODAY - 2]);
+});
+
+it('takes each window’s forecast from its own date, and names the days behind it', () => {
+  const history = historyOf(8, ({ ago, hour }) => (ago === 2 && hour >= 11 && hour < 14 ? null : 120));
+  const forecasts = [TODAY - 1, TODAY].flatMap((date) => forecastFor(history, date, 0));
+  const lunchOn = (date) => windowStatusesOn({ history, forecasts }, date, NOON)[1].forecast;
+  expect(lunchOn(TODAY)).toMatchObject({
+    date: TODAY,
+    basisDates: [8, 7, 6, 5, 4, 3, 1].map((ago) => TODAY - ago),
+  });
+  expect(lunchOn(TODAY - 2)).toBeNull();
+  expect(forecastsOn(forecasts.toReversed(), TODAY)).toEqual(forecasts.slice(5));
 });
