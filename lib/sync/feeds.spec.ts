@@ -1,5 +1,6 @@
-import { expect, it } from 'vitest';
+import { afterEach, expect, it, vi } from 'vitest';
 import { fromDateKey } from '@/lib/format/dates';
+import * as choose from '@/lib/glucose/readings/choose';
 import { freshnessOf } from '@/lib/glucose/readings/latest';
 import { at, DAY, feed, HOUR, MINUTE, sampleAt, TODAY } from '@/tests/support/fixtures';
 import { importedAt, inspectableApp } from '@/tests/support/stored';
@@ -14,6 +15,8 @@ async function syncedEvery(minutes, samples, from, to = NOW) {
   for (let time = from; time <= to; time += minutes * MINUTE) await app.syncAt(time);
   return app;
 }
+
+afterEach(() => vi.restoreAllMocks());
 
 it('imports a feed that arrives 3 hours late, and mends the final score', async () => {
   const samples = feed(TWO_DAYS_AGO, NOW, {
@@ -84,6 +87,34 @@ it('skips malformed samples, counts each once, and keeps the rest as given', asy
 it('invents nothing after a feed stops', async () => {
   const { history, lately } = await (await importedAt(feed(TWO_DAYS_AGO, YESTERDAY), NOW)).snapshot();
   expect([history.slotsOn(TODAY - 1), freshnessOf(lately.newest, NOW)]).toEqual([[], 'stopped']);
+});
+
+it.each([1, 2, 3, 20])(
+  'still knows the newest reading %d days on, and a low typed in since',
+  async (days) => {
+    const sensor = feed(NOW - (days + 1) * DAY, NOW - days * DAY);
+    const typed = sampleAt(NOW - MINUTE, 55, { source: 'diary', manual: true });
+    const app = await inspectableApp([...sensor, typed]);
+    for (const time of [NOW, NOW + MINUTE]) {
+      await app.syncAt(time);
+      expect((await app.snapshot()).lately).toMatchObject({
+        newest: { epochMs: Date.parse(sensor.at(-1).timestamp) },
+        low: { valueMgdl: 55 },
+      });
+    }
+  },
+);
+
+it('judges no more readings in a routine sync after a month than after ten days', async () => {
+  const judgedAfter = async (days) => {
+    const app = await importedAt(feed(NOW - days * DAY, NOW + HOUR), NOW);
+    const judging = vi.spyOn(choose, 'chooseReadings').mockClear();
+    await app.syncAt(NOW + HOUR);
+    return judging.mock.calls.map(([readings]) => readings.length);
+  };
+  const few = await judgedAfter(10);
+  expect(few).toHaveLength(1);
+  expect(await judgedAfter(30)).toEqual(few);
 });
 
 it('fills a gap that the writer fills days later, even behind newer finger sticks', async () => {
