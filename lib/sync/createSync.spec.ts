@@ -80,6 +80,14 @@ it.each([
   expect(reads).toBe(expected);
 });
 
+it('joins a request to the deeper run that followed one which has ended', async () => {
+  const app = await importedAt(feed(NOW - DAY, NOW), NOW);
+  const [first, deeper] = [app.sync.refresh(), app.sync.refresh({ deep: true })];
+  await first;
+  expect(app.sync.refresh()).toBe(deeper);
+  await deeper;
+});
+
 it('writes no report from slots that are only partly worked out again', async () => {
   const app = await hundredDays(at(TODAY, 6));
   await app.storage.settings.change({ preferredSource: 'cgm' });

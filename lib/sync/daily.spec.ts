@@ -106,6 +106,14 @@ describe('insights', () => {
     expect(await weekpartsIn(app)).toMatchObject([{ state: 'expired' }]);
   });
 
+  it('wait for the health store, so that opening the app does not use up their turn', async () => {
+    const { app, resyncAt } = await aboutToFind();
+    app.setTime(at(TODAY, 12));
+    await app.sync.recompute();
+    await resyncAt(at(TODAY, 12));
+    expect(await weekpartsIn(app)).toMatchObject([{ state: 'active' }]);
+  });
+
   it('that could be chance bring no notification', async () => {
     const { app, resyncAt } = await aboutToFind(at(TODAY, 10), scatteredLunches());
     await app.storage.settings.change({ notifyInsights: true });
