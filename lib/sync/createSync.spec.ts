@@ -121,6 +121,18 @@ describe('deleting all data', () => {
     expect([doneByThen, await app.countReadings()]).toEqual([34, 0]);
   });
 
+  it('shows no figures from the batch under way', async () => {
+    const app = await importedAt(feed(NOW - DAY, NOW), NOW);
+    const onFigures = vi.fn();
+    const sync = syncOn(app, { onFigures });
+    let erasing;
+    const { write } = app.storage;
+    app.storage.write = (work) => ((erasing ??= sync.eraseAll()), write(work));
+    await sync.recompute();
+    await erasing;
+    expect([onFigures.mock.calls, await app.countReadings()]).toEqual([[], 0]);
+  });
+
   it('works though notifications cannot be cancelled, and a new Setup imports again', async () => {
     const app = await importedAt(feed(NOW - DAY, NOW), NOW);
     const settings = app.storage.settings.current();
