@@ -128,7 +128,7 @@ describe('insights', () => {
     ).map((sample) =>
       isDinner(new Date(sample.timestamp).getHours()) ? { ...sample, arrivesAt: at(TODAY, 11) } : sample,
     );
-    const app = await importedAt(samples, at(TODAY, 10));
+    const app = await importedAt(samples, at(TODAY, 8));
     await app.storage.settings.change({ notifyInsights: true });
     const after = async (hour) => {
       await app.scheduler.cancelAll();

@@ -62,3 +62,11 @@ it('ends each night at this date’s wake time, though a matching day’s ran lo
   const [run] = plotOver(lieIns, { start: wall(TODAY, 5), end: wall(TODAY, 9) }).band;
   expect(new Set(run.map(({ p90 }) => p90))).toEqual(new Set([120]));
 });
+
+it('pools the slots on both sides of each point', () => {
+  const [run] = plotOver(
+    historyOf(7, ({ hour }) => (hour < 19 ? 100 : 200)),
+    DINNER,
+  ).band;
+  expect(run.find(({ time }) => time === wall(TODAY, 19))).toMatchObject({ p50: 100, p75: 200 });
+});

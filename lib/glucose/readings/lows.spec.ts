@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { historyOf, TODAY, wall } from '@/tests/support/fixtures';
+import { LOW_MINUTES } from './lows';
 
 const lowsOf = (values) =>
   historyOf(1, ({ minute }) => values[minute / 5] ?? null).lows.map(({ start, minutes, lowest, serious }) => [
@@ -23,4 +24,8 @@ it.each([
 it('counts a low for each window that holds one of its slots, and finds one across midnight', () => {
   const history = historyOf(2, ({ minute }) => ([650, 655, 660, 1435, 0, 5].includes(minute) ? 60 : 120));
   expect(Object.values(history.windowsOn(TODAY - 2)).map(({ lows }) => lows.length)).toEqual([1, 1, 0, 0, 1]);
+});
+
+it('states the length of the shortest low, which the screens quote', () => {
+  expect([lowsOf([60, 60]), lowsOf([60, 60, 60])]).toEqual([[], [[0, LOW_MINUTES, 60, false]]]);
 });

@@ -115,6 +115,12 @@ describe('context', () => {
     expect([costOf(100, 400), costOf(400, 50)]).toEqual(Array(2).fill({ cause: 'swings', part: 'dinner' }));
   });
 
+  it('weighs a long swing above a short one that went a little further', () => {
+    const valueAt = ({ hour }) => (hour < 7 ? 250 : hour >= 11 && hour < 14 ? 280 : 80);
+    const { explanation } = scoreContextOf(historyOf(1, valueAt, { highMgdl: 300 }), TODAY - 1, TODAY);
+    expect(explanation.biggestCost).toEqual({ cause: 'swings', part: 'beforeWaking' });
+  });
+
   it('tells of a low on a day that scores well, and on one with no score', () => {
     expect(contextOf(({ minute }) => (minute < 15 ? 60 : 120))).toMatchObject({
       lows: [{ minutes: 15 }],
