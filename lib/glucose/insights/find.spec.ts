@@ -63,14 +63,15 @@ describe('weekday and weekend', () => {
   });
 
   it.each([
-    [12, 'lows'],
-    [13, 'highs'],
-  ])('with 12 more slots low and %d more high, says that the difference is %s', (highs, cause) => {
+    [10, /mostly lows\.$/],
+    [12, /mostly lows\.$/],
+    [13, /mostly highs\.$/],
+  ])('with 12 more slots low and %d more high, ends with %s', (highs, ending) => {
     const base = ({ date, hour }) => (isWeekend(date) && hour >= 10 && hour < 11 ? 60 : 170);
     const [{ detail }] = morningPatterns('weekpart', 14, ({ date }) => 20 + isWeekend(date) * highs, {
       base,
     });
-    expect(detail).toContain(`mostly ${cause}.`);
+    expect(detail).toMatch(ending);
   });
 
   it('counts a day only where the window is 70% covered', () => {
@@ -164,9 +165,9 @@ describe('day similarity', () => {
         evidence: [{ label: 'Wednesdays' }, { label: 'Other days' }],
       },
     ]);
-    expect(find(14, 9, (date) => [0, 1, 3].includes(weekdayOf(date)))[0].title).toMatch(
-      /on Mondays, Wednesdays and Sundays$/,
-    );
+    const titleFor = (weekdays) => find(14, 9, (date) => weekdays.includes(weekdayOf(date)))[0].title;
+    expect(titleFor([0, 3])).toMatch(/on Wednesdays and Sundays$/);
+    expect(titleFor([0, 1, 3])).toMatch(/on Mondays, Wednesdays and Sundays$/);
   });
 
   it('shows whichever day the history starts on, and without any weekend', () => {
