@@ -87,9 +87,8 @@ it('keeps a removed app’s readings, but not a deleted typed value', async () =
 it('removes nothing for a piece that comes back empty', async () => {
   const samples = feed(NOW - 5 * DAY, NOW, { more: (time) => time >= NOW - 2 * DAY && { leavesAt: LATER } });
   const app = await importedAt(samples, NOW);
-  app.setTime(LATER);
   // Only the first to leave lies in the piece before.
-  expect(await app.sync.refresh({ deep: true })).toMatchObject({ corrected: 1 });
+  expect(await app.resyncAt(LATER)).toMatchObject({ corrected: 1 });
 });
 
 it('follows the preferred source through all history, and accounts for each source’s readings', async () => {
@@ -180,8 +179,7 @@ it('ends as one clean import would, whatever the feeds do and however syncs are 
         await app.syncAt(time).catch((error) => expect(error.failure).toBe('unreadable'));
       }
       [steps, reads] = [Infinity, Infinity];
-      app.setTime(NOW);
-      await app.sync.refresh({ deep: true });
+      await app.resyncAt(NOW);
       expect(JSON.parse(await app.figures())).toEqual(
         JSON.parse(await (await importedAt(samples, NOW)).figures()),
       );

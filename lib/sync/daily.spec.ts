@@ -85,21 +85,19 @@ it('keeps a forecast as made in advance through a recomputation, unless that cha
 
 describe('insights', () => {
   /** An app whose next look at the store, from 10:00 plus a minute, brings the day that makes an insight. */
-  async function aboutToFind(firstSync = at(TODAY, 10), samples = weekendLunches(11)) {
+  function aboutToFind(firstSync = at(TODAY, 10), samples = weekendLunches(11)) {
     const late = samples.map((sample, i) => ({
       ...sample,
       arrivesAt: i < 288 ? firstSync + MINUTE : undefined,
     }));
-    const app = await importedAt(late, firstSync);
-    const resyncAt = (time) => (app.setTime(time), app.sync.refresh({ deep: true }));
-    return { app, resyncAt };
+    return importedAt(late, firstSync);
   }
 
   it('are recomputed by a sync at most every 2 hours, but at once for a settings change', async () => {
-    const { app, resyncAt } = await aboutToFind();
-    await resyncAt(at(TODAY, 11, 59));
+    const app = await aboutToFind();
+    await app.resyncAt(at(TODAY, 11, 59));
     expect(await weekpartsIn(app)).toEqual([]);
-    await resyncAt(at(TODAY, 12));
+    await app.resyncAt(at(TODAY, 12));
     expect(await weekpartsIn(app)).toMatchObject([{ state: 'active' }]);
     await app.storage.settings.change({ highMgdl: 230 });
     await app.sync.recompute();
@@ -107,17 +105,17 @@ describe('insights', () => {
   });
 
   it('wait for the health store, so that opening the app does not use up their turn', async () => {
-    const { app, resyncAt } = await aboutToFind();
+    const app = await aboutToFind();
     app.setTime(at(TODAY, 12));
     await app.sync.recompute();
-    await resyncAt(at(TODAY, 12));
+    await app.resyncAt(at(TODAY, 12));
     expect(await weekpartsIn(app)).toMatchObject([{ state: 'active' }]);
   });
 
   it('that could be chance bring no notification', async () => {
-    const { app, resyncAt } = await aboutToFind(at(TODAY, 10), scatteredLunches());
+    const app = await aboutToFind(at(TODAY, 10), scatteredLunches());
     await app.storage.settings.change({ notifyInsights: true });
-    await resyncAt(at(TODAY, 12));
+    await app.resyncAt(at(TODAY, 12));
     expect([await weekpartsIn(app), app.scheduler.scheduled]).toMatchObject([[{ couldBeChance: true }], []]);
   });
 
@@ -132,8 +130,7 @@ describe('insights', () => {
     await app.storage.settings.change({ notifyInsights: true });
     const after = async (hour) => {
       await app.scheduler.cancelAll();
-      app.setTime(at(TODAY, hour));
-      await app.sync.refresh({ deep: true });
+      await app.resyncAt(at(TODAY, hour));
       return [(await weekpartsIn(app)).length, app.scheduler.scheduled.length];
     };
     expect([await after(10), await after(12), await after(14)]).toEqual([
@@ -195,15 +192,15 @@ describe('insights', () => {
   ])(
     'found after %d:00, with the toggle %s and permission %s, notify at %o',
     async (hour, notifyInsights, allowed, times) => {
-      const { app, resyncAt } = await aboutToFind(at(TODAY, hour));
+      const app = await aboutToFind(at(TODAY, hour));
       await app.storage.settings.change({ notifyInsights });
       app.scheduler.allowed = allowed;
-      await resyncAt(at(TODAY, hour + 1));
+      await app.resyncAt(at(TODAY, hour + 1));
       expect(app.scheduler.scheduled).toEqual([]);
-      await resyncAt(at(TODAY, hour + 2));
+      await app.resyncAt(at(TODAY, hour + 2));
       expect(app.scheduler.scheduled.map(({ time }) => time.onceAt)).toEqual(times);
       await app.scheduler.cancelAll();
-      await resyncAt(at(TODAY, hour + 2) + 2 * HOUR);
+      await app.resyncAt(at(TODAY, hour + 2) + 2 * HOUR);
       expect(app.scheduler.scheduled).toEqual([]);
     },
   );

@@ -37,6 +37,7 @@ export async function inspectableApp(samples, { onStep = () => {}, path, items =
     });
   }
 
+  const resyncAt = (time) => (app.setTime(time), app.sync.refresh({ deep: true }));
   const failureAt = async (time) => (await app.syncAt(time)).failure;
   const countReadings = async () =>
     (await app.storage.read(({ readings }) => readings.between({ first: 0, last: 9e15 }))).length;
@@ -54,6 +55,7 @@ export async function inspectableApp(samples, { onStep = () => {}, path, items =
     query,
     exec: (text) => sql.exec(text),
     figures,
+    resyncAt,
     failureAt,
     countReadings,
     scoreOn,

@@ -19,6 +19,10 @@ function morningPatterns(type, days, highSlots, { answers = [], pinned, base = (
   );
 }
 
+/** No for the last three days, and yes for the three before. */
+const answersTo = (question) =>
+  [1, 2, 3, 4, 5, 6].map((ago) => ({ ...NO_ANSWERS, date: TODAY - ago, [question]: ago > 3 }));
+
 describe('weekday and weekend', () => {
   const find = (days, slots) =>
     morningPatterns('weekpart', days, ({ date }) => (isWeekend(date) ? slots : 0));
@@ -236,11 +240,7 @@ describe('event', () => {
     ['stress', 'unusual stress'],
     ['lateMeal', 'a late meal'],
   ])('about %s names it as %s', (question, thing) => {
-    const answers = [1, 2, 3, 4, 5, 6].map((ago) => ({
-      ...NO_ANSWERS,
-      date: TODAY - ago,
-      [question]: ago > 3,
-    }));
+    const answers = answersTo(question);
     expect(morningPatterns('event', 7, ({ ago }) => (ago > 3 ? 9 : 0), { answers })).toMatchObject([
       {
         title: `Mornings are in range less often on days with ${thing}`,
@@ -262,7 +262,7 @@ describe('event', () => {
 });
 
 it('finds nothing before 7 usable days', () => {
-  const answers = [1, 2, 3, 4, 5, 6].map((ago) => ({ ...NO_ANSWERS, date: TODAY - ago, exercise: ago > 3 }));
+  const answers = answersTo('exercise');
   expect(morningPatterns('event', 6, ({ ago }) => (ago > 3 ? 40 : 0), { answers })).toEqual([]);
   expect(morningPatterns('event', 7, ({ ago }) => (ago > 3 ? 0 : 40), { answers })).toMatchObject([
     { title: 'Mornings are in range more often on days with exercise' },

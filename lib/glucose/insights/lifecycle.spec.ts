@@ -15,9 +15,10 @@ const finding = (more = {}) => ({
 let ids = 0;
 const after = (days, stored, findings) =>
   reconcile(stored, findings, at(TODAY + days, 12), () => `id-${ids++}`);
+const foundAnd = (action, date = TODAY) => actOn(after(0, [], [finding()])[0], action, date);
 
 it('keeps the id, first-seen date and pin across recomputation, and a lapse of some days', () => {
-  const pinned = actOn(after(0, [], [finding()])[0], 'pin', TODAY);
+  const pinned = foundAnd('pin');
   const lapsed = after(1, [pinned], []);
   expect(lapsed).toMatchObject([{ state: 'expired' }]);
   expect(visibleInsights(lapsed, TODAY + 1)).toEqual([]);
@@ -27,7 +28,7 @@ it('keeps the id, first-seen date and pin across recomputation, and a lapse of s
 });
 
 it('ends an insight whose direction turns, and starts a new one', () => {
-  const pinned = actOn(after(0, [], [finding()])[0], 'pin', TODAY);
+  const pinned = foundAnd('pin');
   expect(after(7, [pinned], [finding({ evidence: [{ tir: 1 }, { tir: 0.8 }] })])).toMatchObject([
     { state: 'active', firstSeen: TODAY + 7 },
     { id: pinned.id, state: 'expired' },
@@ -35,7 +36,7 @@ it('ends an insight whose direction turns, and starts a new one', () => {
 });
 
 it('keeps a pin through a long lapse, but dates the pattern afresh', () => {
-  const lapsed = after(400, [actOn(after(0, [], [finding()])[0], 'pin', TODAY)], []);
+  const lapsed = after(400, [foundAnd('pin')], []);
   expect([14, 15].map((days) => after(days, lapsed, [finding()])[0])).toMatchObject([
     { state: 'pinned', firstSeen: TODAY },
     { state: 'pinned', firstSeen: TODAY + 15 },
@@ -44,7 +45,7 @@ it('keeps a pin through a long lapse, but dates the pattern afresh', () => {
 });
 
 it('counts what is hidden, even by the dismissal of an insight that has since ended', () => {
-  const dismissed = actOn(after(0, [], [finding()])[0], 'dismiss', TODAY);
+  const dismissed = foundAnd('dismiss');
   const all = after(1, [dismissed], [finding({ subject: 'alcohol' }), finding({ type: 'weekpart' })]);
   expect(hiddenInsights(all, TODAY + 1)).toEqual({ count: 1, dismissedIds: [dismissed.id] });
 });
@@ -54,20 +55,20 @@ it('forgets a pattern that has been gone for over two weeks', () => {
 });
 
 it('hides a dismissed type and window for 14 days', () => {
-  const dismissed = [actOn(after(0, [], [finding()])[0], 'dismiss', TODAY)];
+  const dismissed = [foundAnd('dismiss')];
   const all = [finding(), finding({ subject: 'alcohol' }), finding({ window: 'dinner' })];
   const shownAfter = (days) => visibleInsights(after(days, dismissed, all), TODAY + days).length;
   expect([0, 13, 14].map(shownAfter)).toEqual([1, 1, 3]);
 });
 
 it('hides a pinned insight too once it is dismissed', () => {
-  const pinned = actOn(after(0, [], [finding()])[0], 'pin', TODAY);
+  const pinned = foundAnd('pin');
   const all = after(1, [actOn(pinned, 'dismiss', TODAY)], [finding()]);
   expect([all[0].state, visibleInsights(all, TODAY + 1)]).toEqual(['dismissed', []]);
 });
 
 it('brings back the date of a dismissal made by a clock over two weeks ahead', () => {
-  const dismissedIn = (days) => [actOn(after(0, [], [finding()])[0], 'dismiss', TODAY + days)];
+  const dismissedIn = (days) => [foundAnd('dismiss', TODAY + days)];
   expect([14, 15].map((days) => after(0, dismissedIn(days), [finding()])[0].dismissedOn)).toEqual([
     TODAY + 14,
     TODAY,
@@ -75,7 +76,7 @@ it('brings back the date of a dismissal made by a clock over two weeks ahead', (
 });
 
 it('remembers a dismissal through a date far ahead', () => {
-  const lapsed = after(400, [actOn(after(0, [], [finding()])[0], 'dismiss', TODAY)], []);
+  const lapsed = after(400, [foundAnd('dismiss')], []);
   expect(after(1, lapsed, [finding()])).toMatchObject([{ state: 'dismissed' }]);
 });
 

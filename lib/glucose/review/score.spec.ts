@@ -80,10 +80,10 @@ describe('score', () => {
 });
 
 describe('context', () => {
-  const contextOf = (valueAt) => scoreContextOf(historyOf(1, valueAt), TODAY - 1, TODAY);
+  const contextOf = (valueAt, rules) => scoreContextOf(historyOf(1, valueAt, rules), TODAY - 1, TODAY);
+  const costOf = (valueAt, rules) => contextOf(valueAt, rules).explanation.biggestCost;
 
   it('names what cost the most, and when', () => {
-    const costOf = (valueAt) => contextOf(valueAt).explanation.biggestCost;
     expect(costOf(({ hour }) => (hour >= 17 && hour < 20 ? 200 : 120))).toEqual({
       cause: 'highs',
       part: 'dinner',
@@ -103,22 +103,16 @@ describe('context', () => {
   });
 
   it('puts swings where glucose lay furthest from the day’s mean, above it or below', () => {
-    const costOf = (usual, atDinner) =>
-      scoreContextOf(
-        historyOf(1, ({ hour }) => (hour >= 17 && hour < 21 ? atDinner : usual), {
-          lowMgdl: 50,
-          highMgdl: 400,
-        }),
-        TODAY - 1,
-        TODAY,
-      ).explanation.biggestCost;
-    expect([costOf(100, 400), costOf(400, 50)]).toEqual(Array(2).fill({ cause: 'swings', part: 'dinner' }));
+    const costWith = (usual, atDinner) =>
+      costOf(({ hour }) => (hour >= 17 && hour < 21 ? atDinner : usual), { lowMgdl: 50, highMgdl: 400 });
+    expect([costWith(100, 400), costWith(400, 50)]).toEqual(
+      Array(2).fill({ cause: 'swings', part: 'dinner' }),
+    );
   });
 
   it('weighs a long swing above a short one that went a little further', () => {
     const valueAt = ({ hour }) => (hour < 7 ? 250 : hour >= 11 && hour < 14 ? 280 : 80);
-    const { explanation } = scoreContextOf(historyOf(1, valueAt, { highMgdl: 300 }), TODAY - 1, TODAY);
-    expect(explanation.biggestCost).toEqual({ cause: 'swings', part: 'beforeWaking' });
+    expect(costOf(valueAt, { highMgdl: 300 })).toEqual({ cause: 'swings', part: 'beforeWaking' });
   });
 
   it('tells of a low on a day that scores well, and on one with no score', () => {
